@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/theme';
+
+import type { ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps extends ButtonAction {
+  icon: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  color = 'textCaption',
+  size = 24,
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,92 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, useColors } from '@/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Sizes each segment to its label, for the end of a row. */
+  isCompact?: boolean;
+  isDisabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+  isDisabled = false,
+}: SegmentedControlProps<Value>): ReactElement {
+  const colors = useColors();
+
+  function selectValue(selectedValue: Value): void {
+    if (selectedValue === value) return;
+    void selectionAsync();
+    onChange(selectedValue);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, { backgroundColor: colors.fill }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => selectValue(option.value)}
+            style={[styles.segment, !isCompact && styles.equalWidth]}
+          >
+            <View
+              style={[
+                styles.highlight,
+                isCompact && styles.compactHighlight,
+                isSelected && { backgroundColor: colors.selectedSegment },
+              ]}
+            >
+              <AppText
+                variant="label"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', borderRadius: RADIUS.md },
+  segment: { padding: 3 },
+  equalWidth: { flex: 1 },
+  highlight: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+  },
+  compactHighlight: { minWidth: 54, paddingHorizontal: SPACING.md },
+});

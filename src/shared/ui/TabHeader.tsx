@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { AppText } from './AppText';
+
+interface TabHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});
