@@ -6,7 +6,7 @@ import type { WatchLink } from './WatchLink';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
-  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet'
+  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiSet'
 >;
 
 /** Everything that an entry point passes to the app. */

@@ -42,20 +42,38 @@ export const runSummarySchema = z.object({
 export type RunSummary = z.infer<typeof runSummarySchema>;
 
 /** `above` and `below` refer to effort, for pace too. */
-const sampleStateSchema = z.enum(['in', 'above', 'below']);
-export type SampleState = z.infer<typeof sampleStateSchema>;
+export type SampleState = 'in' | 'above' | 'below';
+
+/** Validates with a plain predicate: a schema per sample is too slow without a JIT. */
+function createColumnSchema<Value>(isValid: (value: unknown) => boolean): z.ZodType<Value[]> {
+  return z.custom<Value[]>(
+    (column) =>
+      Array.isArray(column) && column.length <= MAX_RUN_DURATION_S && column.every(isValid),
+    `Expected an array of at most ${MAX_RUN_DURATION_S} valid samples`
+  );
+}
+
+function isCount(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value % 1 === 0;
+}
+
+function isCountOrNull(value: unknown): boolean {
+  return value === null || isCount(value);
+}
 
 /** Columns of equal length. Index `t` is the unpaused second from `t` to `t + 1`. */
 const samplesSchema = z
   .object({
-    hr: z.array(countSchema.nullable()).max(MAX_RUN_DURATION_S),
-    paceSecPerKm: z.array(countSchema.nullable()),
+    hr: createColumnSchema<number | null>(isCountOrNull),
+    paceSecPerKm: createColumnSchema<number | null>(isCountOrNull),
     /** Cumulative, at the end of the second. */
-    distanceM: z.array(countSchema),
+    distanceM: createColumnSchema<number>(isCount),
     /** Null while muted, without signal, or in a step with no cues. */
-    state: z.array(sampleStateSchema.nullable()),
+    state: createColumnSchema<SampleState | null>(
+      (value) => value === 'in' || value === 'above' || value === 'below' || value === null
+    ),
     /** A second counts toward `secondsMoving` if it has a state and this is 1. */
-    isMoving: z.array(z.literal([0, 1])),
+    isMoving: createColumnSchema<0 | 1>((value) => value === 1 || value === 0),
   })
   .refine((samples) => Object.values(samples).every(({ length }) => length === samples.hr.length), {
     message: 'Expected sample columns of equal length',

@@ -19,6 +19,7 @@ const settingsPayloadSchema = z.object({
   revisionId: idSchema,
   settings: syncedSettingsSchema,
 });
+export type SettingsPayload = z.infer<typeof settingsPayloadSchema>;
 
 const startPayloadSchema = z.object({
   requestId: idSchema,
@@ -26,6 +27,7 @@ const startPayloadSchema = z.object({
   environment: runEnvironmentSchema,
   plan: intervalPlanSchema.optional(),
 });
+export type StartPayload = z.infer<typeof startPayloadSchema>;
 
 const liveRunSchema = z.object({
   runId: idSchema,

@@ -1,0 +1,1 @@
+export { HistoryContext, useHistory } from './hooks/useHistory';

@@ -1,0 +1,1 @@
+export { LiveRunContext, useLiveRun } from './hooks/useLiveRun';

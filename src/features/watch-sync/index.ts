@@ -1,0 +1,1 @@
+export { useIsReadOnly, useWatchSync, WatchSyncContext } from './hooks/useWatchSync';

@@ -1,0 +1,75 @@
+import { sendSettings, sendStatus } from './sendMessage';
+import type { SyncDependencies } from './syncDependencies';
+
+/** Decides when the phone sends `settings` and `status`. */
+export interface Outbox {
+  /** Sends a stored revision that has not been sent since launch. */
+  sendNewSettings(): void;
+  sendAcknowledgements(): void;
+  acknowledgeRun(runId: string): void;
+  /** Acknowledges those of the watch's pending runs that the phone has stored or deleted. */
+  acknowledgePendingRuns(pendingRunIds: string[]): Promise<void>;
+  /** For a launch or a reconnect. */
+  sendState(): void;
+  /** Repeats only what the watch is not known to have. */
+  resendUnconfirmed(): void;
+}
+
+export function createOutbox({ watchLink, settings, history }: SyncDependencies): Outbox {
+  const acknowledgedRunIds = new Set<string>();
+  let sentRevisionId: string | undefined;
+
+  function sendUnacknowledgedSettings(): void {
+    const { isAcknowledged, storedReplica } = settings.getState();
+    sentRevisionId = storedReplica?.revisionId;
+    if (isAcknowledged || !storedReplica) return;
+    const { revisionId, settings: storedSettings } = storedReplica;
+    void sendSettings(watchLink, { revisionId, settings: storedSettings });
+  }
+
+  function sendAcknowledgements(): void {
+    sendStatus(watchLink, {
+      acknowledgedRevisionId: settings.getState().storedReplica?.watchRevisionId,
+      acknowledgedRunIds: [...acknowledgedRunIds],
+    });
+  }
+
+  return {
+    sendAcknowledgements,
+
+    sendNewSettings() {
+      const revisionId = settings.getState().storedReplica?.revisionId;
+      if (revisionId !== sentRevisionId) sendUnacknowledgedSettings();
+    },
+
+    acknowledgeRun(runId) {
+      acknowledgedRunIds.add(runId);
+      sendAcknowledgements();
+    },
+
+    async acknowledgePendingRuns(pendingRunIds) {
+      for (const runId of acknowledgedRunIds) {
+        if (!pendingRunIds.includes(runId)) acknowledgedRunIds.delete(runId);
+      }
+      // Replying only with news keeps the two devices from answering each other without end.
+      let hasNewRunId = false;
+      for (const runId of pendingRunIds) {
+        if (acknowledgedRunIds.has(runId)) continue;
+        if (!(await history.getState().isRunStoredOrDeleted(runId))) continue;
+        acknowledgedRunIds.add(runId);
+        hasNewRunId = true;
+      }
+      if (hasNewRunId) sendAcknowledgements();
+    },
+
+    sendState() {
+      sendUnacknowledgedSettings();
+      sendAcknowledgements();
+    },
+
+    resendUnconfirmed() {
+      sendUnacknowledgedSettings();
+      if (acknowledgedRunIds.size > 0) sendAcknowledgements();
+    },
+  };
+}

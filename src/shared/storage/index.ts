@@ -1,0 +1,5 @@
+export * from './createPersistedDocument';
+export * from './createRecordStorage';
+export * from './createStorageStatusStore';
+export * from './taskQueue';
+export * from './useStorageStatus';
