@@ -55,6 +55,8 @@ export function createLiveRunStore({ watchLink, createId }: Dependencies): LiveR
       const { liveRun, phase, missingPermission = null } = status;
       const ageMs = Math.max(0, Date.now() - Date.parse(sentAt));
       if (ageMs >= STATUS_LIFETIME_MS) return;
+      // The application context reports a run in progress without its `liveRun`.
+      if (!liveRun && (phase === 'running' || phase === 'paused')) return;
 
       startRequest?.receiveStatus(status);
       set({ missingPermission });

@@ -3,7 +3,7 @@ import type { SyncDependencies } from './syncDependencies';
 
 /** Decides when the phone sends `settings` and `status`. */
 export interface Outbox {
-  /** Sends a stored revision that has not been sent since launch. */
+  /** Sends a revision that is newly stored, or that the watch no longer acknowledges. */
   sendNewSettings(): void;
   sendAcknowledgements(): void;
   acknowledgeRun(runId: string): void;
@@ -17,11 +17,12 @@ export interface Outbox {
 
 export function createOutbox({ watchLink, settings, history }: SyncDependencies): Outbox {
   const acknowledgedRunIds = new Set<string>();
+  /** The revision that has been sent and awaits its acknowledgement. */
   let sentRevisionId: string | undefined;
 
   function sendUnacknowledgedSettings(): void {
     const { isAcknowledged, storedReplica } = settings.getState();
-    sentRevisionId = storedReplica?.revisionId;
+    sentRevisionId = isAcknowledged ? undefined : storedReplica?.revisionId;
     if (isAcknowledged || !storedReplica) return;
     const { revisionId, settings: storedSettings } = storedReplica;
     void sendSettings(watchLink, { revisionId, settings: storedSettings });
