@@ -1,0 +1,6 @@
+export * from './createFakeHealthStore';
+export * from './createFakeNotifier';
+export * from './createFakeServices';
+export * from './createFakeStorage';
+export * from './createFakeWatch';
+export * from './createFakeWatchLink';
