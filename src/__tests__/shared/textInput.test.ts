@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { normalizeName, parseInteger } from '@/shared/format';
 import { nameSchema } from '@/shared/model';

@@ -14,7 +14,7 @@ const VARIANT_COLORS = {
   error: { text: 'errorText', background: 'errorBackground' },
 } as const;
 
-interface BannerProps {
+export interface BannerProps {
   variant: keyof typeof VARIANT_COLORS;
   icon: IconName;
   title: string;

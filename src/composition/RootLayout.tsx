@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePreferences } from '@/features/settings';
+import { useServices } from '@/services/useServices';
+
+import { AppBannerLayout } from './AppBannerLayout';
+
+export function RootLayout(): ReactElement {
+  const { notifier } = useServices();
+  const colorScheme = useColorScheme();
+  const hasCompletedOnboarding = usePreferences((state) => state.hasCompletedOnboarding);
+
+  useEffect(() => notifier.onRunPress((runId) => router.navigate(`/runs/${runId}`)), [notifier]);
+
+  return (
+    <ThemeProvider value={colorScheme === 'dark' ? DarkTheme : DefaultTheme}>
+      <StatusBar style="auto" />
+      <AppBannerLayout>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={hasCompletedOnboarding}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasCompletedOnboarding}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </AppBannerLayout>
+    </ThemeProvider>
+  );
+}
