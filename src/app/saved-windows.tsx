@@ -1,0 +1,1 @@
+export { SavedWindowsScreen as default } from '@/features/saved-windows';

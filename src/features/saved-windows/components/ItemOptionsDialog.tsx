@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, Dialog } from '@/shared/ui';
+
+import { useNameField } from './useNameField';
+
+interface ItemOptionsDialogProps {
+  /** What the runner calls the item, in lower case. */
+  noun: string;
+  name: string;
+  defaultName: string;
+  onRename: (name: string) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** Offers to rename or delete a list item. All three pages share one mounted Dialog. */
+export function ItemOptionsDialog({
+  noun,
+  name,
+  defaultName,
+  onRename,
+  onDelete,
+  onClose,
+}: ItemOptionsDialogProps): ReactElement {
+  const [page, setPage] = useState<'options' | 'rename' | 'delete'>('options');
+  const { nameField, saveAction } = useNameField({ name, defaultName, onSave: onRename, onClose });
+
+  function confirmDelete(): void {
+    onDelete();
+    onClose();
+  }
+
+  switch (page) {
+    case 'options':
+      return (
+        <Dialog title={name} onDismiss={onClose}>
+          <Button
+            label="Rename"
+            variant="secondary"
+            icon="pencil-outline"
+            onPress={() => setPage('rename')}
+          />
+          <Button
+            label="Delete"
+            variant="secondary"
+            icon="trash-can-outline"
+            onPress={() => setPage('delete')}
+          />
+        </Dialog>
+      );
+    case 'rename':
+      return (
+        <Dialog title={`Rename ${noun}`} confirmAction={saveAction} onDismiss={onClose}>
+          {nameField}
+        </Dialog>
+      );
+    case 'delete':
+      return (
+        <Dialog
+          title={`Delete “${name}”?`}
+          message={`This ${noun} is removed from your iPhone and your watch. Your past runs stay.`}
+          confirmAction={{ label: 'Delete', isDestructive: true, onPress: confirmDelete }}
+          onDismiss={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Dialog } from '@/shared/ui';
+
+import { useNameField, type NameFieldOptions } from './useNameField';
+
+interface NameDialogProps extends NameFieldOptions {
+  title: string;
+}
+
+export function NameDialog({ title, ...options }: NameDialogProps): ReactElement {
+  const { nameField, saveAction } = useNameField(options);
+  return (
+    <Dialog title={title} confirmAction={saveAction} onDismiss={options.onClose}>
+      {nameField}
+    </Dialog>
+  );
+}

@@ -1,0 +1,102 @@
+import { selectionAsync } from 'expo-haptics';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  scrollTo,
+  useAnimatedReaction,
+  useAnimatedRef,
+  useFrameCallback,
+  useScrollOffset,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Card } from '@/shared/ui';
+import { RADIUS, useColors } from '@/theme';
+
+import { getAutoScrollOffset, getDropIndex, moveId, type RowDrag } from '../lib/rowDrag';
+import { ReorderableRow } from './ReorderableRow';
+
+interface ReorderableListProps<Item> {
+  items: Item[];
+  rowHeight: number;
+  isDisabled: boolean;
+  renderItem: (item: Item, index: number) => ReactNode;
+  onMove: (id: string, toIndex: number) => void;
+}
+
+/** A scrolling card of equally tall rows, each with a drag handle. */
+export function ReorderableList<Item extends { id: string }>({
+  items,
+  rowHeight,
+  isDisabled,
+  renderItem,
+  onMove,
+}: ReorderableListProps<Item>): ReactElement {
+  const colors = useColors();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const dimensions = { rowCount: items.length, rowHeight, viewportHeight };
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollViewRef);
+  const orderedIds = useSharedValue(items.map(({ id }) => id));
+  const activeDrag = useSharedValue<RowDrag | null>(null);
+
+  useEffect(() => orderedIds.set(items.map(({ id }) => id)), [items, orderedIds]);
+
+  const { setActive: setIsAutoScrollActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const drag = activeDrag.get();
+    if (!drag) return;
+    const offset = getAutoScrollOffset(drag, dimensions, timeSincePreviousFrame ?? 0);
+    if (offset === drag.scrollOffset) return;
+    activeDrag.set({ ...drag, scrollOffset: offset });
+    scrollTo(scrollViewRef, 0, offset, false);
+  }, false);
+
+  function handleDropIndexChange(dropIndex: number | null): void {
+    setIsAutoScrollActive(dropIndex !== null);
+    void selectionAsync();
+  }
+
+  useAnimatedReaction(
+    () => {
+      const drag = activeDrag.get();
+      return drag && getDropIndex(drag, dimensions);
+    },
+    (dropIndex, previousDropIndex) => {
+      if (dropIndex === previousDropIndex) return;
+      const drag = activeDrag.get();
+      if (drag && dropIndex !== null) orderedIds.set(moveId(orderedIds.get(), drag.id, dropIndex));
+      scheduleOnRN(handleDropIndexChange, dropIndex);
+    }
+  );
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      style={styles.list}
+    >
+      <Card
+        hasPadding={false}
+        style={{ height: items.length * rowHeight, backgroundColor: colors.fill }}
+      >
+        {items.map((item, index) => (
+          <ReorderableRow
+            key={item.id}
+            id={item.id}
+            index={index}
+            list={{ dimensions, orderedIds, scrollOffset, activeDrag }}
+            isDisabled={isDisabled}
+            onDrop={onMove}
+          >
+            {renderItem(item, index)}
+          </ReorderableRow>
+        ))}
+      </Card>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { borderRadius: RADIUS.lg },
+});

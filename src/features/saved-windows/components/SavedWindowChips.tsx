@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/features/settings';
+import { useIsReadOnly } from '@/features/watch-sync';
+import { formatWindow } from '@/shared/format';
+import type { SavedWindow, TargetWindow } from '@/shared/model';
+import { AppText, Button, Card, Icon, ListRow, Touchable } from '@/shared/ui';
+import { RADIUS, SPACING, useColors } from '@/theme';
+
+import { findSavedWindow } from '../lib/savedWindows';
+
+interface ChipProps {
+  window: SavedWindow;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ window, isSelected, onPress }: ChipProps): ReactElement {
+  const colors = useColors();
+  const units = useSettings((settings) => settings.units);
+  const isReadOnly = useIsReadOnly();
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      disabled={isReadOnly}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: colors[isSelected ? 'inRangeBackground' : 'card'] }]}
+    >
+      <AppText
+        variant="bodyBold"
+        color={isSelected ? 'inRangeText' : 'textPrimary'}
+        numberOfLines={1}
+      >
+        {window.name}
+      </AppText>
+      <AppText variant="caption" color={isSelected ? 'inRangeText' : 'textCaption'}>
+        {formatWindow(window, units)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface SavedWindowChipsProps {
+  /** The window on screen, whose chip is highlighted. */
+  window: TargetWindow;
+  onSelect: (window: TargetWindow) => void;
+}
+
+export function SavedWindowChips({ window, onSelect }: SavedWindowChipsProps): ReactElement {
+  const savedWindows = useSettings((settings) => settings.savedWindows);
+  const selectedId = findSavedWindow(savedWindows, window)?.id;
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading">
+          Saved windows
+        </AppText>
+        <Button label="See all" variant="text" onPress={() => router.navigate('/saved-windows')} />
+      </View>
+      {savedWindows.length === 0 ? (
+        <Card hasPadding={false}>
+          <ListRow
+            title="No saved windows yet"
+            subtitle="Tap Save window to keep this one."
+            leading={<Icon name="bookmark-outline" color="textCaption" size={24} />}
+          />
+        </Card>
+      ) : (
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          data={savedWindows}
+          renderItem={({ item }) => (
+            <Chip
+              window={item}
+              isSelected={item.id === selectedId}
+              onPress={() => onSelect(item)}
+            />
+          )}
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  // The chips scroll to the edges of the screen, past its padding.
+  list: { marginHorizontal: -SPACING.lg },
+  listContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chip: {
+    maxWidth: 220,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.lg,
+  },
+});

@@ -1,0 +1,3 @@
+export { SavedWindowChips } from './components/SavedWindowChips';
+export { SavedWindowsScreen } from './components/SavedWindowsScreen';
+export { SaveWindowButton } from './components/SaveWindowButton';

@@ -1,0 +1,2 @@
+export { RunScreen } from './components/RunScreen';
+export { WindowEditor } from './components/WindowEditor';
