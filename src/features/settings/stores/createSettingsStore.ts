@@ -33,8 +33,10 @@ type Replica = z.infer<typeof replicaSchema>;
 export interface SettingsState {
   settings: Settings;
   isAcknowledged: boolean;
-  /** What storage holds, and so all that may be sent or acknowledged. */
-  storedReplica: Replica | null;
+  /** The settings to send: null until the revision is stored, and once it is acknowledged. */
+  unacknowledgedPayload: SettingsPayload | null;
+  /** The revision to acknowledge: the watch's last one whose merge is stored. */
+  watchRevisionId?: string;
   loadSettings(): Promise<void>;
   /** Throws for an invalid value or a list over its limit, and then changes nothing. */
   updateSettings(changes: SettingsChanges): void;
@@ -56,17 +58,29 @@ export function createSettingsStore(dependencies: Dependencies): SettingsStore {
   const { recordStorage, storageStatus, defaultUnits, createId } = dependencies;
   const defaultSettings = createDefaultSettings(defaultUnits);
   let replica: Replica = { ...createRevision(), settings: defaultSettings };
+  let storedReplica: Replica | undefined;
 
   function createRevision(): Pick<Replica, 'revisionId' | 'isAcknowledged'> {
     return { revisionId: createId(), isAcknowledged: false };
   }
 
-  function updateReplica(changes: Partial<Replica>): void {
-    replica = { ...replica, ...changes };
+  function getUnacknowledgedPayload(): SettingsPayload | null {
+    if (replica.isAcknowledged || storedReplica?.revisionId !== replica.revisionId) return null;
+    return { revisionId: storedReplica.revisionId, settings: storedReplica.settings };
+  }
+
+  function publishState(): void {
     store.setState(({ settings }) => ({
       settings: getSettingsValues(replica.settings, settings),
       isAcknowledged: replica.isAcknowledged,
+      unacknowledgedPayload: getUnacknowledgedPayload(),
+      watchRevisionId: storedReplica?.watchRevisionId,
     }));
+  }
+
+  function updateReplica(changes: Partial<Replica>): void {
+    replica = { ...replica, ...changes };
+    publishState();
   }
 
   const persistedReplica = createPersistedDocument({
@@ -74,29 +88,32 @@ export function createSettingsStore(dependencies: Dependencies): SettingsStore {
     key: STORAGE_KEY,
     schema: replicaSchema,
     getValue: () => replica,
-    onLoad(storedReplica) {
-      // After a failed read, edits and merges can precede the load.
-      const settings = deriveZoneBounds(mergeSettings(storedReplica.settings, replica.settings));
-      const isUnchanged = areSettingsEqual(settings, storedReplica.settings);
-      updateReplica({ ...storedReplica, ...(isUnchanged ? {} : createRevision()), settings });
-      store.setState({ storedReplica });
+    onLoad(stored) {
+      storedReplica = stored;
+      // After a failed read, edits can precede the load.
+      const settings = deriveZoneBounds(mergeSettings(stored.settings, replica.settings));
+      const revision = areSettingsEqual(settings, stored.settings) ? {} : createRevision();
+      updateReplica({ ...stored, ...revision, settings });
     },
-    onSave: (storedReplica) => store.setState({ storedReplica }),
+    onSave(stored) {
+      storedReplica = stored;
+      publishState();
+    },
   });
 
   function saveReplica(): void {
     void storageStatus.getState().attemptWrite(STORAGE_KEY, persistedReplica.save);
   }
 
-  const store: SettingsStore = createStore<SettingsState>((_set, get) => ({
+  const store: SettingsStore = createStore<SettingsState>(() => ({
     settings: getSettingsValues(defaultSettings),
     isAcknowledged: false,
-    storedReplica: null,
+    unacknowledgedPayload: null,
 
     async loadSettings() {
       // A save loads first and is retried, so it also repeats a failed read.
       await persistedReplica.load().catch(() => {});
-      if (get().storedReplica?.revisionId !== replica.revisionId) saveReplica();
+      if (storedReplica?.revisionId !== replica.revisionId) saveReplica();
     },
 
     updateSettings(changes) {

@@ -21,16 +21,14 @@ export function createOutbox({ watchLink, settings, history }: SyncDependencies)
   let sentRevisionId: string | undefined;
 
   function sendUnacknowledgedSettings(): void {
-    const { isAcknowledged, storedReplica } = settings.getState();
-    sentRevisionId = isAcknowledged ? undefined : storedReplica?.revisionId;
-    if (isAcknowledged || !storedReplica) return;
-    const { revisionId, settings: storedSettings } = storedReplica;
-    void sendSettings(watchLink, { revisionId, settings: storedSettings });
+    const payload = settings.getState().unacknowledgedPayload;
+    sentRevisionId = payload?.revisionId;
+    if (payload) void sendSettings(watchLink, payload);
   }
 
   function sendAcknowledgements(): void {
     sendStatus(watchLink, {
-      acknowledgedRevisionId: settings.getState().storedReplica?.watchRevisionId,
+      acknowledgedRevisionId: settings.getState().watchRevisionId,
       acknowledgedRunIds: [...acknowledgedRunIds],
     });
   }
@@ -39,7 +37,7 @@ export function createOutbox({ watchLink, settings, history }: SyncDependencies)
     sendAcknowledgements,
 
     sendNewSettings() {
-      const revisionId = settings.getState().storedReplica?.revisionId;
+      const revisionId = settings.getState().unacknowledgedPayload?.revisionId;
       if (revisionId !== sentRevisionId) sendUnacknowledgedSettings();
     },
 

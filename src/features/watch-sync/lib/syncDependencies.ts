@@ -9,7 +9,8 @@ export interface SyncDependencies {
   settings: {
     getState(): {
       isAcknowledged: boolean;
-      storedReplica: (SettingsPayload & { watchRevisionId?: string }) | null;
+      unacknowledgedPayload: SettingsPayload | null;
+      watchRevisionId?: string;
       mergeWatchSettings(payload: SettingsPayload): Promise<void>;
       setAcknowledgedRevisionId(revisionId: string | undefined): void;
     };
