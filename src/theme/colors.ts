@@ -61,6 +61,13 @@ export const DARK_COLORS: Colors = {
 /** Z1 to Z5, in both color schemes. */
 export const ZONE_COLORS = ['#8A96A8', '#3B8BEB', '#1FB57A', '#F2A118', '#E5484D'];
 
+export const STEP_KIND_COLORS = {
+  warmUp: ZONE_COLORS[0],
+  work: ZONE_COLORS[3],
+  recovery: ZONE_COLORS[1],
+  coolDown: ZONE_COLORS[0],
+};
+
 /** Top and bottom colors of the watch's Color Field, in both color schemes. */
 export const COLOR_FIELD_GRADIENTS = {
   inRange: ['#0C8058', '#064D37'],

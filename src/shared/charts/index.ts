@@ -1,0 +1,5 @@
+export * from './Axes';
+export * from './ChartReadout';
+export * from './ProgressRing';
+export * from './ScrubArea';
+export * from './useFontScale';
