@@ -13,6 +13,8 @@ export interface FakeNotifier extends Notifier {
   postedRunIds: string[];
   setPermission(permission: PermissionStatus): void;
   pressNotification(runId: string): void;
+  /** Makes `onRunPress` throw, which the app does not expect. */
+  setSubscribeFailure(isFailing: boolean): void;
 }
 
 export function createFakeNotifier({
@@ -21,6 +23,7 @@ export function createFakeNotifier({
 }: FakeNotifierOptions = {}): FakeNotifier {
   const postedRunIds: string[] = [];
   const presses = createEmitter<string>();
+  let isSubscribeFailing = false;
 
   return {
     getPermissionStatus: async () => permission,
@@ -31,11 +34,17 @@ export function createFakeNotifier({
     async postRunSaved(runId) {
       if (permission === 'granted') postedRunIds.push(runId);
     },
-    onRunPress: presses.subscribe,
+    onRunPress(handler) {
+      if (isSubscribeFailing) throw new Error('Injected onRunPress failure');
+      return presses.subscribe(handler);
+    },
     postedRunIds,
     setPermission(status) {
       permission = status;
     },
     pressNotification: presses.emit,
+    setSubscribeFailure(isFailing) {
+      isSubscribeFailing = isFailing;
+    },
   };
 }

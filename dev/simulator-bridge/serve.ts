@@ -10,5 +10,5 @@ if (!isSwiftInstalled()) {
 buildSimulator();
 void startBridge(DEFAULT_BRIDGE_PORT).then(({ port }) => {
   console.log(`The watch simulator is listening on ws://127.0.0.1:${port}.`);
-  console.log('Run `npm run dev` too, and set "Watch app" to "Swift simulator" in the panel.');
+  console.log('Run `npm run dev` too, and set "Watch app" to "Simulator" in the panel.');
 });

@@ -9,12 +9,12 @@ import type {
 
 import { createSamples, type SensorOptions } from './createSamples';
 import { createRandom } from './random';
+import { ACTIVE_KCAL_PER_S } from './runnerModel';
 import { SAMPLE_WINDOWS, SAMPLE_ZONE_BOUNDS } from './sampleSettings';
 import { scheduleSteps } from './scheduleSteps';
 import { computeTotals, computeZoneTotals } from './summarizeSamples';
 
 export const DEFAULT_START = '2027-01-08T07:02:00.000Z';
-const ACTIVE_KCAL_PER_S = 0.21;
 
 export interface RunOptions extends SensorOptions {
   runId?: string;

@@ -1,6 +1,7 @@
 import type { Metric, TargetWindow } from '@/shared/model';
 
 export const INITIAL_HR = 112;
+export const ACTIVE_KCAL_PER_S = 0.21;
 
 const HR_INTERCEPT = 14;
 const HR_PER_MPS = 44;

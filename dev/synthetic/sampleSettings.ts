@@ -2,7 +2,6 @@ import type { IntervalPlan, SavedWindow, TargetWindow, ZoneBounds } from '@/shar
 
 const CREATED_AT = '2026-10-01T07:00:00.000Z';
 
-export const SAMPLE_AGE = 40;
 export const SAMPLE_ZONE_BOUNDS: ZoneBounds = [90, 108, 126, 144, 162, 180];
 
 export const SAMPLE_WINDOWS = {
@@ -53,4 +52,11 @@ export const SAMPLE_PLAN: IntervalPlan = {
       ],
     },
   ],
+};
+
+export const SAMPLE_SETTINGS = {
+  age: 40,
+  activeWindow: SAMPLE_WINDOWS.steady,
+  savedWindows: SAMPLE_SAVED_WINDOWS,
+  intervalPlans: [SAMPLE_PLAN],
 };
