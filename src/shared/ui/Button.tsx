@@ -7,11 +7,19 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'card' | 'cardDestructive' | 'destructive' | 'text';
+type ButtonVariant =
+  | 'primary'
+  | 'secondary'
+  | 'secondaryDestructive'
+  | 'card'
+  | 'cardDestructive'
+  | 'destructive'
+  | 'text';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; label: ColorName }> = {
   primary: { background: 'primary', label: 'textOnPrimary' },
   secondary: { background: 'fill', label: 'textPrimary' },
+  secondaryDestructive: { background: 'errorBackground', label: 'errorText' },
   card: { background: 'card', label: 'textPrimary' },
   cardDestructive: { background: 'card', label: 'errorText' },
   destructive: { background: 'destructive', label: 'textOnColor' },

@@ -11,6 +11,7 @@ interface IconButtonProps extends ButtonAction {
   icon: IconName;
   color?: ColorName;
   size?: number;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -19,9 +20,15 @@ export function IconButton({
   icon,
   color = 'textCaption',
   size = 24,
+  isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} size={size} />
     </Touchable>
   );

@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
+  /** Shown above a smaller label. */
+  icon?: IconName;
 }
 
 interface SegmentedControlProps<Value> {
@@ -46,6 +49,7 @@ export function SegmentedControl<Value extends string | number>({
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? 'textPrimary' : 'textSecondary';
         return (
           <Touchable
             key={option.value}
@@ -59,12 +63,14 @@ export function SegmentedControl<Value extends string | number>({
               style={[
                 styles.highlight,
                 isCompact && styles.compactHighlight,
+                option.icon && styles.iconHighlight,
                 isSelected && { backgroundColor: colors.selectedSegment },
               ]}
             >
+              {option.icon && <Icon name={option.icon} color={color} size={18} />}
               <AppText
-                variant="label"
-                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                variant={option.icon ? 'axis' : 'label'}
+                color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -89,4 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   compactHighlight: { minWidth: 54, paddingHorizontal: SPACING.md },
+  iconHighlight: { paddingHorizontal: SPACING.s },
 });

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings, useUpdateSettings } from '@/features/settings';
 import { useIsReadOnly } from '@/features/watch-sync';
-import type { IntervalPlan } from '@/shared/model';
-import { Button } from '@/shared/ui';
+import type { IntervalPlan, RunEnvironment } from '@/shared/model';
+import { Button, SegmentedControl, type SegmentOption } from '@/shared/ui';
 import { SPACING } from '@/theme';
 
 import { useLiveRun } from '../hooks/useLiveRun';
-import { EnvironmentToggle } from './EnvironmentToggle';
 import { RunningIndicator } from './RunningIndicator';
 import { StartProblemBanner, type StartProblem } from './StartProblemBanner';
+
+const ENVIRONMENT_OPTIONS: SegmentOption<RunEnvironment>[] = [
+  { value: 'outdoor', label: 'Outdoor', icon: 'pine-tree' },
+  { value: 'indoor', label: 'Indoor', icon: 'home-variant' },
+];
 
 interface StartControlsProps {
   /** Absent for a steady run in the active window. */
@@ -55,8 +59,11 @@ export function StartControls({ plan, isDisabled, onStart }: StartControlsProps)
     <>
       {problem && <StartProblemBanner problem={problem} />}
       <View style={styles.row}>
-        <EnvironmentToggle
-          environment={environment}
+        <SegmentedControl
+          isCompact
+          label="Where you run"
+          options={ENVIRONMENT_OPTIONS}
+          value={environment}
           isDisabled={isReadOnly || isStarting}
           onChange={(value) => updateSettings({ environment: value })}
         />

@@ -4,10 +4,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useSettings } from '@/features/settings';
 import { formatWindow } from '@/shared/format';
 import { MAX_SAVED_WINDOW_COUNT, type TargetWindow } from '@/shared/model';
-import { Button, Dialog } from '@/shared/ui';
+import { Button, Dialog, NameDialog } from '@/shared/ui';
 
 import { useSavedWindows } from '../hooks/useSavedWindows';
-import { NameDialog } from './NameDialog';
 
 interface SaveWindowButtonProps {
   window: TargetWindow;

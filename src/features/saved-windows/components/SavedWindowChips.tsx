@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useSettings } from '@/features/settings';
 import { useIsReadOnly } from '@/features/watch-sync';
 import { formatWindow } from '@/shared/format';
 import type { SavedWindow, TargetWindow } from '@/shared/model';
-import { AppText, Button, Card, Icon, ListRow, Touchable } from '@/shared/ui';
+import { AppText, Card, Icon, ListRow, SectionHeader, Touchable } from '@/shared/ui';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
 import { findSavedWindow } from '../lib/savedWindows';
@@ -53,13 +53,11 @@ export function SavedWindowChips({ window, onSelect }: SavedWindowChipsProps): R
   const selectedId = findSavedWindow(savedWindows, window)?.id;
 
   return (
-    <View>
-      <View style={styles.header}>
-        <AppText role="heading" variant="heading">
-          Saved windows
-        </AppText>
-        <Button label="See all" variant="text" onPress={() => router.navigate('/saved-windows')} />
-      </View>
+    <>
+      <SectionHeader
+        title="Saved windows"
+        action={{ label: 'See all', onPress: () => router.navigate('/saved-windows') }}
+      />
       {savedWindows.length === 0 ? (
         <Card hasPadding={false}>
           <ListRow
@@ -84,20 +82,13 @@ export function SavedWindowChips({ window, onSelect }: SavedWindowChipsProps): R
           contentContainerStyle={styles.listContent}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginTop: -SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
   // The chips scroll to the edges of the screen, past its padding.
-  list: { marginHorizontal: -SPACING.lg },
+  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   listContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
     maxWidth: 220,

@@ -6,12 +6,11 @@ import { useApplyWindow } from '@/features/live-run';
 import { useSettings } from '@/features/settings';
 import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
 import { formatWindow } from '@/shared/format';
-import { BackHeader, EmptyState, navigateBack, Screen } from '@/shared/ui';
+import { BackHeader, EmptyState, ItemOptionsDialog, navigateBack, Screen } from '@/shared/ui';
 import { MAX_FONT_SCALE, SPACING, TEXT_STYLES } from '@/theme';
 
 import { useSavedWindows } from '../hooks/useSavedWindows';
 import { findSavedWindow } from '../lib/savedWindows';
-import { ItemOptionsDialog } from './ItemOptionsDialog';
 import { ReorderableList } from './ReorderableList';
 import { SavedWindowRow } from './SavedWindowRow';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Dialog } from '@/shared/ui';
-
+import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { useNameField } from './useNameField';
 
 interface ItemOptionsDialogProps {
@@ -43,7 +43,7 @@ export function ItemOptionsDialog({
           />
           <Button
             label="Delete"
-            variant="secondary"
+            variant="secondaryDestructive"
             icon="trash-can-outline"
             onPress={() => setPage('delete')}
           />

@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { normalizeName } from '@/shared/format';
 import { MAX_NAME_LENGTH } from '@/shared/model';
-import { TextField, type ButtonAction } from '@/shared/ui';
+
+import type { ButtonAction } from './Button';
+import { TextField } from './TextField';
 
 export interface NameFieldOptions {
   name: string;

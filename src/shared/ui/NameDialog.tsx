@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from '@/shared/ui';
-
+import { Dialog } from './Dialog';
 import { useNameField, type NameFieldOptions } from './useNameField';
 
 interface NameDialogProps extends NameFieldOptions {

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/features/settings';
+import { ZONE_COUNT } from '@/shared/model';
+import { Card, Divider, Icon, ListRow, SectionLabel } from '@/shared/ui';
+import { SPACING } from '@/theme';
+
+import { useTargetZoneBounds } from '../hooks/useTargetZoneBounds';
+import { PLAN_TEMPLATES } from '../lib/planTemplates';
+import { PlanProfile } from './PlanProfile';
+
+export function TemplateList(): ReactElement {
+  const zoneBounds = useTargetZoneBounds();
+  const hasOwnZones = useSettings((settings) => settings.zoneBounds !== null);
+
+  return (
+    <View style={styles.list}>
+      <SectionLabel>Start from a template</SectionLabel>
+      <Card hasPadding={false}>
+        {PLAN_TEMPLATES.map((template, index) => (
+          <Fragment key={template.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={template.name}
+              titleVariant="bodyBold"
+              subtitle={template.purpose}
+              trailing={
+                <View style={styles.profile}>
+                  <PlanProfile blocks={template.createBlocks(zoneBounds)} height={28} />
+                </View>
+              }
+              onPress={() => router.navigate(`/interval-plans/new?templateId=${template.id}`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {!hasOwnZones && (
+        <Card hasPadding={false}>
+          <ListRow
+            title="Add your age to fit the targets"
+            subtitle={`They assume a maximum of ${zoneBounds[ZONE_COUNT]} bpm.`}
+            leading={<Icon name="heart-pulse" color="primary" size={24} />}
+            onPress={() => router.navigate('/zones')}
+          />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  profile: { width: 120 },
+});
