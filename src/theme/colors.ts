@@ -75,3 +75,6 @@ export const COLOR_FIELD_GRADIENTS = {
   tooHigh: ['#CF3F17', '#7E1410'],
   neutral: ['#363C46', '#181B21'],
 } as const;
+
+/** The background of the watch's other displays, in both color schemes. */
+export const WATCH_SCREEN_COLOR = '#000000';

@@ -1,0 +1,64 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, Divider } from '@/shared/ui';
+import { RADIUS, SPACING, useColors } from '@/theme';
+
+import type { CueDescription } from '../lib/cueDescriptions';
+
+function TapRhythm({ cue }: { cue: CueDescription }): ReactElement {
+  const colors = useColors();
+  const tapStyle = [styles.tap, { backgroundColor: colors[cue.markColor] }];
+  return (
+    <View style={styles.rhythm}>
+      {[...cue.rhythm].map((symbol, index) => (
+        <View key={index} style={symbol === '|' ? tapStyle : styles.pause} />
+      ))}
+    </View>
+  );
+}
+
+interface CueListProps {
+  cues: CueDescription[];
+  hasMeanings?: boolean;
+}
+
+export function CueList({ cues, hasMeanings = false }: CueListProps): ReactElement {
+  return (
+    <Card hasPadding={false}>
+      {cues.map((cue, index) => (
+        <Fragment key={cue.word}>
+          {index > 0 && <Divider />}
+          <View accessible style={styles.cue}>
+            <View style={styles.row}>
+              <View style={styles.text}>
+                <AppText variant="bodyBold" color={cue.textColor}>
+                  {cue.word}
+                </AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {cue.feel}
+                </AppText>
+              </View>
+              <TapRhythm cue={cue} />
+            </View>
+            {hasMeanings && (
+              <AppText variant="caption" color="textCaption" style={styles.meaning}>
+                {cue.meaning}
+              </AppText>
+            )}
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, paddingVertical: SPACING.xxs },
+  meaning: { paddingVertical: SPACING.xs },
+  rhythm: { flexDirection: 'row', justifyContent: 'center', width: 108 },
+  tap: { width: 6, height: 24, marginHorizontal: SPACING.xxs, borderRadius: RADIUS.pill },
+  pause: { width: 5 },
+});

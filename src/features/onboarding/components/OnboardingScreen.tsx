@@ -1,0 +1,82 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useHistory } from '@/features/history';
+import { CueList, WINDOW_CUES } from '@/features/help';
+import { usePreferences, WarmUpSetting } from '@/features/settings';
+import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
+import { AppText, Banner, Button, Card, FieldError, Screen } from '@/shared/ui';
+
+import { Introduction } from './Introduction';
+
+export function OnboardingScreen(): ReactElement {
+  const permissionStatus = useHistory((history) => history.permissionStatus);
+  const refreshRuns = useHistory((history) => history.refreshRuns);
+  const requestHealthAccess = useHistory((history) => history.requestHealthAccess);
+  const updatePreferences = usePreferences((preferences) => preferences.updatePreferences);
+  const isReadOnly = useIsReadOnly();
+  const [requestStatus, setRequestStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+
+  // A refresh reads the permission status, and never prompts.
+  useEffect(() => void refreshRuns(), [refreshRuns]);
+
+  function completeOnboarding(): void {
+    updatePreferences({ hasCompletedOnboarding: true });
+  }
+
+  async function requestAccess(): Promise<void> {
+    setRequestStatus('pending');
+    try {
+      if ((await requestHealthAccess()) === 'granted') completeOnboarding();
+      setRequestStatus('idle');
+    } catch {
+      setRequestStatus('failed');
+    }
+  }
+
+  const footer = (
+    <>
+      {requestStatus === 'failed' ? (
+        <FieldError message="Couldn’t open Health. Please try again." align="center" />
+      ) : (
+        <AppText variant="caption" color="textCaption" align="center">
+          No account. Your runs stay on your devices.
+        </AppText>
+      )}
+      {permissionStatus === 'granted' || permissionStatus === 'denied' ? (
+        <Button label="Get started" size="large" onPress={completeOnboarding} />
+      ) : (
+        <>
+          <Button
+            label="Allow health access"
+            icon="heart-outline"
+            size="large"
+            isBusy={requestStatus === 'pending'}
+            onPress={requestAccess}
+          />
+          <Button label="Not now" variant="text" onPress={completeOnboarding} />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Introduction />
+      <CueList cues={WINDOW_CUES} />
+      {permissionStatus === 'denied' && (
+        <Banner
+          variant="warning"
+          icon="heart-off-outline"
+          title="Health access is off"
+          message="To see your runs, turn it on in Settings › Privacy & Security › Health › Holdpace."
+        />
+      )}
+      <PairingBanner />
+      {!isReadOnly && (
+        <Card hasPadding={false}>
+          <WarmUpSetting />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { AgeDialog } from './components/AgeDialog';
+export { ZonesScreen } from './components/ZonesScreen';
