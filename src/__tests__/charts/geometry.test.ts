@@ -19,9 +19,15 @@ function findRange(values) {
 
 describe('downsampleMinMax', () => {
   it('keeps the ends and the extremes of each column, in order', () => {
-    const segments = downsampleMinMax([5, 9, 5, 1, 5, 5, 2, 5, 8, 5], 2);
+    const segments = downsampleMinMax([5, 9, 5, 1, 5, 5, 8, 5, 2, 5], 2);
 
     expect(listIndexes(segments)).toEqual([[0, 1, 3, 6, 8, 9]]);
+  });
+
+  it('keeps at most one point a column on a slope', () => {
+    const segments = downsampleMinMax([1, 1, 2, 2, 3, 3, 4, 4, 5, 5, 6, 6], 3);
+
+    expect(listIndexes(segments)).toEqual([[0, 4, 8, 11]]);
   });
 
   it('splits the values at a gap', () => {

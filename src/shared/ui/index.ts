@@ -22,4 +22,5 @@ export * from './SegmentedControl';
 export * from './StepperButton';
 export * from './TabHeader';
 export * from './TextField';
+export * from './TitledCard';
 export * from './Touchable';

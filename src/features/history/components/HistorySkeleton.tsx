@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   weekHeader: { gap: SPACING.sm, margin: SPACING.xs, paddingVertical: SPACING.md },
   rows: { gap: SPACING.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  ring: { width: 46, height: 46, borderRadius: RADIUS.pill },
+  ring: { width: 48, height: 48, borderRadius: RADIUS.pill },
   rowText: { gap: SPACING.sm },
 });

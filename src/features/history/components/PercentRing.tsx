@@ -6,7 +6,7 @@ import type { RunSummary } from '@/shared/model';
 import { AppText } from '@/shared/ui';
 
 const SIZES = {
-  small: { diameter: 46, textVariant: 'axis' },
+  small: { diameter: 48, textVariant: 'captionBold' },
   large: { diameter: 70, textVariant: 'heading' },
 } as const;
 

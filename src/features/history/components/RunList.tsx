@@ -8,13 +8,11 @@ import { SPACING } from '@/theme';
 
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useHistory } from '../hooks/useHistory';
-import { groupRunsByWeek } from '../lib/weeks';
+import { groupRunsByWeek, PAGE_WEEK_COUNT } from '../lib/weeks';
 import { RunRow } from './RunRow';
 import { WeekHeader } from './WeekHeader';
 import { WeeklyChart } from './WeeklyChart';
 
-/** Weeks are grouped a page at a time. One page covers the chart. */
-const PAGE_WEEK_COUNT = 26;
 /** In screen heights, including the visible one. */
 const RENDER_WINDOW_SIZE = 5;
 

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { ChartReadout, ScrubArea } from '@/shared/charts';
 import { createScale } from '@/shared/charts/geometry';
 import { formatHoursAndMinutes, formatPercentInWindow } from '@/shared/format';
-import { AppText, Card } from '@/shared/ui';
+import { AppText, TitledCard } from '@/shared/ui';
 import { SPACING, useColors } from '@/theme';
 
 import { useTodayMs } from '../hooks/useTodayMs';
@@ -52,15 +52,7 @@ export const WeeklyChart = memo(function WeeklyChart(props: WeeklyChartProps): R
   }));
 
   return (
-    <Card>
-      <View style={styles.labels}>
-        <AppText role="heading" variant="bodyBold">
-          Time in window
-        </AppText>
-        <AppText variant="caption" color="textCaption">
-          Last {WEEK_COUNT} weeks
-        </AppText>
-      </View>
+    <TitledCard title="Time in window" caption={`Last ${WEEK_COUNT} weeks`}>
       <View accessible role="img" aria-label={formatSummary(recentWeeks)} style={styles.chart}>
         <ScrubArea
           touchX={touchX}
@@ -96,17 +88,12 @@ export const WeeklyChart = memo(function WeeklyChart(props: WeeklyChartProps): R
           </AppText>
         </View>
       </View>
-    </Card>
+    </TitledCard>
   );
 });
 
 const styles = StyleSheet.create({
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-  },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
   chart: { gap: SPACING.xs },
   plot: { flexDirection: 'row', alignItems: 'flex-end', gap: BAR_GAP, height: PLOT_HEIGHT },
   movingBar: { flex: 1, justifyContent: 'flex-end', borderRadius: SPACING.s },

@@ -3,6 +3,9 @@ import { subWeeks } from 'date-fns/subWeeks';
 
 import type { RunSummary } from '@/shared/model';
 
+/** The list groups weeks a page at a time. One page covers the 12-week chart. */
+export const PAGE_WEEK_COUNT = 16;
+
 /** A Monday-start week in the device's time zone, with the totals of its runs. */
 export interface Week {
   startMs: number;

@@ -11,6 +11,22 @@ function findExtremes(values: number[], start: number, end: number): number[] {
   return minIndex < maxIndex ? [minIndex, maxIndex] : [maxIndex, minIndex];
 }
 
+/** Removes crowded points that are neither a peak nor a trough, which would draw as stairs. */
+function thinSlopes(points: IndexedValue[], columnSize: number): IndexedValue[] {
+  const keptPoints = [points[0]];
+  for (let index = 1; index < points.length; index++) {
+    const previous = keptPoints[keptPoints.length - 1];
+    const point = points[index];
+    const next = points[index + 1];
+    const isKept =
+      next === undefined ||
+      (point.value - previous.value) * (next.value - point.value) < 0 ||
+      (point.index - previous.index >= columnSize && next.index - point.index >= columnSize / 2);
+    if (isKept) keptPoints.push(point);
+  }
+  return keptPoints;
+}
+
 function downsampleSegment(
   values: number[],
   start: number,
@@ -22,7 +38,8 @@ function downsampleSegment(
     indexes.push(...findExtremes(values, columnStart, Math.min(columnStart + columnSize, end)));
   }
   indexes.push(end - 1);
-  return [...new Set(indexes)].map((index) => ({ index, value: values[index] }));
+  const points = [...new Set(indexes)].map((index) => ({ index, value: values[index] }));
+  return thinSlopes(points, columnSize);
 }
 
 /**

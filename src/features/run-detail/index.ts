@@ -1,0 +1,1 @@
+export { RunDetailScreen } from './components/RunDetailScreen';
