@@ -5,6 +5,9 @@ import { AppProviders } from '@/composition/AppProviders';
 
 import { createFakeServices } from '../../../dev/fakes';
 
+// expo-router installs Reanimated's mock, which has no frame callbacks and no lasting shared values.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 /** Friday 8 January 2027, at noon in the local time zone. */
 const DEFAULT_NOW = new Date(2027, 0, 8, 12);
 
