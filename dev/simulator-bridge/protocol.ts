@@ -22,9 +22,10 @@ export interface SimulatorState {
   fileNames: string[];
   outstandingFileNames: string[];
   undeliveredMessageCount: number;
+  sessionState: 'running' | 'paused' | 'stopped' | null;
   workouts: SimulatorWorkout[];
   phase: 'idle' | 'starting' | 'running' | 'paused' | 'ended' | null;
-  run: Omit<LiveRun, 'start' | 'cueState' | 'displayedValue'> | null;
+  run: (Omit<LiveRun, 'start' | 'cueState' | 'displayedValue'> & { stepIndex?: number }) | null;
   sync: {
     settings: SyncedSettings;
     unacknowledgedRevisionId?: string;

@@ -103,6 +103,12 @@ describe('getSettingsValues', () => {
     expect(getSettingsValues(synced).savedWindows).toEqual([easy, tempo]);
   });
 
+  it('orders saved windows with one sortIndex by id', () => {
+    const synced = editSettings(base, { savedWindows: [{ ...tempo, sortIndex: 0 }, easy] });
+
+    expect(getSettingsValues(synced).savedWindows).toMatchObject([{ id: 'easy' }, { id: 'tempo' }]);
+  });
+
   it('orders interval plans newest first', () => {
     const newerPlan = { ...SAMPLE_PLAN, id: 'hills', createdAt: NOW };
     const synced = editSettings(base, { intervalPlans: [SAMPLE_PLAN, newerPlan] });

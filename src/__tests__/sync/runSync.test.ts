@@ -54,6 +54,18 @@ describe('receiving a run', () => {
     expect((await app.getHistory().loadRecording('run-1')).status).toBe('loaded');
   });
 
+  it("replaces the workout's summary with the one that matches the recording", async () => {
+    const workouts = [createWorkout({ ...run.summary, durationS: 50 })];
+    const firstApp = await launchStores(createFakeServices({ workouts }));
+    await firstApp.getHistory().refreshRuns();
+
+    await firstApp.receiveMessage('runSaved', run);
+    const app = await firstApp.relaunch();
+    await app.getHistory().refreshRuns();
+
+    expect(app.getHistory().runs).toMatchObject([{ durationS: 60 }]);
+  });
+
   it("writes only the run's own two records", async () => {
     const app = await launchStores(createFakeServices({ runs: [createRun({ runId: 'other' })] }));
     const setItem = jest.spyOn(app.services.storage, 'setItem');
@@ -134,6 +146,27 @@ describe("the watch's pending runs", () => {
     await app.receiveMessage('status', { pendingRunIds: ['run-1'] });
 
     expect(getAcknowledgedRunIds(app)).toEqual(['run-1']);
+  });
+
+  it('acknowledges a run again if it is still pending after 30 s', async () => {
+    const app = await launchStores();
+    await app.receiveMessage('runSaved', run);
+    await advanceTime(30_000);
+    app.services.watchLink.sentMessages.length = 0;
+
+    await app.receiveMessage('status', { pendingRunIds: ['run-1'] });
+
+    expect(getAcknowledgedRunIds(app)).toEqual(['run-1']);
+  });
+
+  it('does not repeat an acknowledgement that the watch does not ask for', async () => {
+    const app = await launchStores();
+    await app.receiveMessage('runSaved', run);
+    const send = jest.spyOn(app.services.watchLink, 'send');
+
+    await advanceTime(60_000);
+
+    expect(send).not.toHaveBeenCalled();
   });
 
   it('does not answer a repeated status', async () => {

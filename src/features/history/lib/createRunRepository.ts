@@ -123,17 +123,17 @@ export function createRunRepository(
   async function storeRun({ summary, recording }: Run): Promise<boolean> {
     const { runId } = summary;
     const summaryKey = getSummaryKey(summary);
-    const stored = await recordStorage.readRecord(summaryKey, summaryRecordSchema);
-    if (stored.status !== 'valid') await recordStorage.writeRecord(summaryKey, { summary });
-
+    const result = await recordStorage.readRecord(summaryKey, summaryRecordSchema);
+    const storedRecord = result.status === 'valid' ? result.value : undefined;
     const isNew = (await readRecording(runId)).status !== 'valid';
-    if (isNew) await recordStorage.writeRecord(RECORDING_KEY_PREFIX + runId, recording);
+    if (storedRecord && !isNew) return false;
 
-    if (isNew || !recordsByRunId.has(runId)) {
-      const known = recordsByRunId.get(runId) ?? (stored.status === 'valid' ? stored.value : {});
-      recordsByRunId.set(runId, { ...known, summary });
-      publishRuns();
-    }
+    // This summary matches the recording. A workout saved from a partial journal has a shorter one.
+    const record = { ...storedRecord, summary };
+    await recordStorage.writeRecord(summaryKey, record);
+    if (isNew) await recordStorage.writeRecord(RECORDING_KEY_PREFIX + runId, recording);
+    recordsByRunId.set(runId, record);
+    publishRuns();
     return isNew;
   }
 

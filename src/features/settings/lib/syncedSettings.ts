@@ -45,16 +45,20 @@ export function listItems<Item>(entries: ListEntries<Item>): Item[] {
   return Object.values(entries).flatMap(({ value }) => (value === null ? [] : [value]));
 }
 
-function compareCreatedAt(first: { createdAt: string }, second: { createdAt: string }): number {
-  return Date.parse(first.createdAt) - Date.parse(second.createdAt);
+/** Breaks a tie as the watch does, so that both devices list the same order. */
+function compareIds(first: { id: string }, second: { id: string }): number {
+  return first.id < second.id ? -1 : 1;
 }
 
 /** Returns the values that screens read. Each keeps its reference in `previous` if it is equal. */
 export function getSettingsValues(synced: SyncedSettings, previous?: Settings): Settings {
   const savedWindows = listItems(synced.savedWindows).sort(
-    (first, second) => first.sortIndex - second.sortIndex || compareCreatedAt(first, second)
+    (first, second) => first.sortIndex - second.sortIndex || compareIds(first, second)
   );
-  const intervalPlans = listItems(synced.intervalPlans).sort(compareCreatedAt).reverse();
+  const intervalPlans = listItems(synced.intervalPlans).sort(
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt) || compareIds(second, first)
+  );
   const entries = [
     ...SCALAR_SETTING_NAMES.map((name) => [name, synced[name].value] as const),
     ['savedWindows', savedWindows] as const,

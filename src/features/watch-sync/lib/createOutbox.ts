@@ -11,8 +11,8 @@ export interface Outbox {
   acknowledgePendingRuns(pendingRunIds: string[]): Promise<void>;
   /** For a launch or a reconnect. */
   sendState(): void;
-  /** Repeats only what the watch is not known to have. */
-  resendUnconfirmed(): void;
+  /** Resends unacknowledged settings, and lets a run that is still pending be acknowledged again. */
+  retryUnacknowledged(): void;
 }
 
 export function createOutbox({ watchLink, settings, history }: SyncDependencies): Outbox {
@@ -66,9 +66,9 @@ export function createOutbox({ watchLink, settings, history }: SyncDependencies)
       sendAcknowledgements();
     },
 
-    resendUnconfirmed() {
+    retryUnacknowledged() {
       sendUnacknowledgedSettings();
-      if (acknowledgedRunIds.size > 0) sendAcknowledgements();
+      acknowledgedRunIds.clear();
     },
   };
 }

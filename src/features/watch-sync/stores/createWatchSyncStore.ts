@@ -63,7 +63,7 @@ export function createWatchSyncStore(dependencies: SyncDependencies): WatchSyncS
         watchLink.onMessage(handleMessage),
       ];
       const resendTimer = setInterval(() => {
-        if (watchLink.isReachable()) outbox.resendUnconfirmed();
+        if (watchLink.isReachable()) outbox.retryUnacknowledged();
       }, RESEND_INTERVAL_MS);
 
       return () => {
