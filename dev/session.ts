@@ -1,5 +1,4 @@
 // The state of this browser tab: its options, its fakes, and what survives a reload.
-import { Linking } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -71,5 +70,3 @@ export function resetSession(): void {
 
 addEventListener('pagehide', saveSession);
 globalThis.fakes = services;
-// react-native-web has no `openSettings`.
-Linking.openSettings = async () => alert('On an iPhone, this opens the Settings app.');

@@ -1,9 +1,97 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { createFakeNotifier, createFakeStorage } from '../../../dev/fakes';
+import { createRunSummary } from '../../../dev/synthetic';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const route = '/settings';
+
+async function pressText(text: string) {
+  fireEvent.press(screen.getByText(text));
+  await advanceTime();
+}
 
 it('shows "Page not found" for an unknown route', async () => {
   await renderApp({ route: '/unknown' });
 
   expect(screen.getByText('Page not found')).toBeOnTheScreen();
+});
+
+it('leads from an unknown route to the Run screen', async () => {
+  await renderApp({ route: '/unknown' });
+
+  await pressText('Go to Run');
+
+  expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
+});
+
+describe('a failed write', () => {
+  async function failWrite() {
+    const { storage } = await renderApp({ route });
+    storage.setWriteFailure(true);
+    await pressText('Relaxed');
+    return storage;
+  }
+
+  it('shows a banner', async () => {
+    await failWrite();
+
+    expect(screen.getByText('Couldn’t save your changes')).toBeOnTheScreen();
+  });
+
+  it('loses its banner when a retry succeeds', async () => {
+    const storage = await failWrite();
+    storage.setWriteFailure(false);
+
+    await pressText('Retry');
+
+    expect(screen.queryByText('Couldn’t save your changes')).toBeNull();
+  });
+});
+
+describe('an unreadable record', () => {
+  it('shows a banner', async () => {
+    await renderApp({ storage: createFakeStorage({ 'settings/0': '{' }) });
+
+    expect(screen.getByText('Some saved data couldn’t be read')).toBeOnTheScreen();
+  });
+
+  it('has a banner that can be dismissed', async () => {
+    await renderApp({ storage: createFakeStorage({ 'settings/0': '{' }) });
+
+    await pressText('OK');
+
+    expect(screen.queryByText('Some saved data couldn’t be read')).toBeNull();
+  });
+});
+
+it('asks for an update after a message of a newer protocol', async () => {
+  const { watchLink } = await renderApp({ route });
+
+  await act(async () => watchLink.addToInbox('{"protocolVersion":2}'));
+
+  expect(screen.getByText('Update Holdpace on this iPhone')).toBeOnTheScreen();
+});
+
+it('recovers from an unexpected error on "Try again"', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const notifier = createFakeNotifier();
+  notifier.setSubscribeFailure(true);
+  await renderApp({ notifier });
+  notifier.setSubscribeFailure(false);
+  logError.mockRestore();
+
+  await pressText('Try again');
+
+  expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
+});
+
+it('opens the run of a tapped notification', async () => {
+  const cachedSummaries = [createRunSummary({ runId: 'run-7', secondsInWindow: 2412 })];
+  const { notifier } = await renderApp({ route, cachedSummaries });
+
+  await act(async () => notifier.pressNotification('run-7'));
+  await advanceTime();
+
+  expect(screen.getByText('40:12 in window')).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, paddingVertical: SPACING.xxs },
   meaning: { paddingVertical: SPACING.xs },
-  rhythm: { flexDirection: 'row', justifyContent: 'center', width: 108 },
+  rhythm: { flexDirection: 'row', justifyContent: 'center', width: 110 },
   tap: { width: 6, height: 24, marginHorizontal: SPACING.xxs, borderRadius: RADIUS.pill },
   pause: { width: 5 },
 });

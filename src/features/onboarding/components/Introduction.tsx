@@ -25,12 +25,6 @@ export function Introduction(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-  },
+  container: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
   logo: { width: 88, height: 88, marginBottom: SPACING.sm },
 });

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useHistory } from '@/features/history';
 import { CueList, WINDOW_CUES } from '@/features/help';
+import { useHistory } from '@/features/history';
 import { usePreferences, WarmUpSetting } from '@/features/settings';
-import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
+import { PairingBanner, useWatchSync } from '@/features/watch-sync';
 import { AppText, Banner, Button, Card, FieldError, Screen } from '@/shared/ui';
+import { SPACING } from '@/theme';
 
 import { Introduction } from './Introduction';
 
@@ -13,7 +15,7 @@ export function OnboardingScreen(): ReactElement {
   const refreshRuns = useHistory((history) => history.refreshRuns);
   const requestHealthAccess = useHistory((history) => history.requestHealthAccess);
   const updatePreferences = usePreferences((preferences) => preferences.updatePreferences);
-  const isReadOnly = useIsReadOnly();
+  const hasWatch = useWatchSync((sync) => sync.syncStatus !== 'noWatch');
   const [requestStatus, setRequestStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
 
   // A refresh reads the permission status, and never prompts.
@@ -61,22 +63,28 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen footer={footer}>
-      <Introduction />
-      <CueList cues={WINDOW_CUES} />
-      {permissionStatus === 'denied' && (
-        <Banner
-          variant="warning"
-          icon="heart-off-outline"
-          title="Health access is off"
-          message="To see your runs, turn it on in Settings › Privacy & Security › Health › Holdpace."
-        />
-      )}
-      <PairingBanner />
-      {!isReadOnly && (
-        <Card hasPadding={false}>
-          <WarmUpSetting />
-        </Card>
-      )}
+      <View style={styles.content}>
+        <Introduction />
+        <CueList cues={WINDOW_CUES} />
+        {permissionStatus === 'denied' && (
+          <Banner
+            variant="warning"
+            icon="heart-off-outline"
+            title="Health access is off"
+            message="To see your runs, turn it on in Settings › Privacy & Security › Health › Holdpace."
+          />
+        )}
+        <PairingBanner />
+        {hasWatch && (
+          <Card hasPadding={false}>
+            <WarmUpSetting />
+          </Card>
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});
