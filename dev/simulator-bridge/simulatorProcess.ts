@@ -7,7 +7,7 @@ import { createTaskQueue } from '@/shared/storage/taskQueue';
 import type { SimulatorInput, SimulatorOutput } from './protocol';
 
 const PACKAGE_PATH = path.join(__dirname, '../watch-simulator');
-const PACKAGE_ARGUMENTS = ['--package-path', PACKAGE_PATH, '--configuration', 'release'];
+export const PACKAGE_ARGUMENTS = ['--package-path', PACKAGE_PATH, '--configuration', 'release'];
 
 export interface SimulatorProcess {
   /** Resolves with the outputs that `inputs` cause. Rejects if the process exits first. */
