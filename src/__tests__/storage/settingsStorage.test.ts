@@ -113,6 +113,15 @@ describe('a failed read at launch', () => {
     expect((await app.relaunch()).getSettings()).toMatchObject({ age: 40, units: 'mi' });
   });
 
+  it('keeps a later edit although the clock was set back', async () => {
+    const app = await launchAfterFailedRead({ settings: { age: 40 } });
+    jest.setSystemTime(new Date('2027-01-07T09:00:00.000Z'));
+
+    await app.updateSettings({ age: 41 });
+
+    expect(app.getSettings().age).toBe(41);
+  });
+
   it('loses neither the stored preferences nor a later edit', async () => {
     const app = await launchAfterFailedRead({ hasCompletedOnboarding: true });
 
@@ -123,6 +132,16 @@ describe('a failed read at launch', () => {
       hasCompletedOnboarding: true,
       lastWindows: [MAX_WINDOW],
     });
+  });
+});
+
+describe('preferences', () => {
+  it('refuse an invalid window', async () => {
+    const { updatePreferences } = (await launchStores()).stores.preferences.getState();
+
+    expect(() => updatePreferences({ lastWindows: [{ ...MAX_WINDOW, high: 221 }] })).toThrow(
+      'outOfRange'
+    );
   });
 });
 

@@ -179,6 +179,15 @@ describe('one unreadable run', () => {
     expect(await app.getHistory().loadRecording('run-1')).toEqual({ status });
   });
 
+  it('is no longer reported once the health store has replaced its summary', async () => {
+    const workouts = [createWorkout(run.summary)];
+    const app = await (await launchWithRecords({ [SUMMARY_KEY]: '{' }, { workouts })).relaunch();
+
+    await app.getHistory().refreshRuns();
+
+    expect(app.getStorageStatus().hasUnreadableRecord).toBe(false);
+  });
+
   it('is readable again after the watch resends it', async () => {
     const app = await launchWithRecords({ 'recording/run-1': '{' });
 

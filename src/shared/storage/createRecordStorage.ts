@@ -35,6 +35,14 @@ function encodeRecord(fields: object): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...fields });
 }
 
+function decodeRecord<Value>(json: string, schema: z.ZodType<Value>): ParseResult<Value> {
+  return parseVersionedJson(json, {
+    versionField: 'schemaVersion',
+    version: SCHEMA_VERSION,
+    schema,
+  });
+}
+
 export function createRecordStorage(
   storage: KeyValueStorage,
   storageStatus: StorageStatusStore
@@ -49,14 +57,17 @@ export function createRecordStorage(
     storageStatus.setState({ hasUnreadableRecord: hasInvalidRecord || failedReadKeys.size > 0 });
   }
 
-  function parseRecord<Value>(json: string, schema: z.ZodType<Value>): ParseResult<Value> {
-    const format = { versionField: 'schemaVersion', version: SCHEMA_VERSION, schema } as const;
-    const result = parseVersionedJson(json, format);
-    if (result.status === 'newerVersion') storageStatus.setState({ hasNewerRecord: true });
-    if (result.status === 'invalid') {
+  function reportResult({ status }: ReadResult<unknown>): void {
+    if (status === 'newerVersion') storageStatus.setState({ hasNewerRecord: true });
+    if (status === 'invalid') {
       hasInvalidRecord = true;
       reportUnreadableRecords();
     }
+  }
+
+  function parseRecord<Value>(json: string, schema: z.ZodType<Value>): ParseResult<Value> {
+    const result = decodeRecord(json, schema);
+    reportResult(result);
     return result;
   }
 
@@ -67,11 +78,13 @@ export function createRecordStorage(
   ): Promise<ReadResult<Value>> {
     if (failedReadKeys.delete(key)) reportUnreadableRecords();
     if (json === null || failedWriteKeys.has(key)) return { status: 'absent' };
-    const result = parseRecord(json, schema);
+    const result = decodeRecord(json, schema);
     if (result.status === 'valid') return result;
 
     protectedKeys.add(key);
     const replacement = await readRecord(key + REPLACEMENT_SUFFIX, schema);
+    // An invalid record needs no attention once it is replaced. A newer one still needs an update.
+    if (replacement.status === 'absent' || result.status === 'newerVersion') reportResult(result);
     return replacement.status === 'absent' ? result : replacement;
   }
 

@@ -12,6 +12,7 @@ import {
   type Timestamped,
 } from '@/shared/model';
 
+import { combineSettings } from './mergeSettings';
 import {
   areValuesEqual,
   DEFAULT_UPDATED_AT,
@@ -74,4 +75,16 @@ export function editSettings(settings: SyncedSettings, changes: SettingsChanges)
     edited.intervalPlans = editList(settings.intervalPlans, changes.intervalPlans, rules);
   }
   return deriveZoneBounds(edited);
+}
+
+/** Repeats on `stored` the edits that were made to the defaults before `stored` could be read. */
+export function reapplyEdits(
+  stored: SyncedSettings,
+  editedDefaults: SyncedSettings
+): SyncedSettings {
+  return deriveZoneBounds(
+    combineSettings(stored, editedDefaults, (storedEntry, { value, updatedAt }) =>
+      updatedAt === DEFAULT_UPDATED_AT ? storedEntry : editEntry(storedEntry, value)
+    )
+  );
 }

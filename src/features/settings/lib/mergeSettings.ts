@@ -2,31 +2,43 @@ import type { SyncedSettings, Timestamped } from '@/shared/model';
 
 import { areValuesEqual, SCALAR_SETTING_NAMES, type ListEntries } from './syncedSettings';
 
-function selectNewer<Entry extends Timestamped<unknown>>(
-  phoneEntry: Entry | undefined,
-  watchEntry: Entry
-): Entry {
-  if (!phoneEntry) return watchEntry;
-  return Date.parse(phoneEntry.updatedAt) >= Date.parse(watchEntry.updatedAt)
-    ? phoneEntry
-    : watchEntry;
+type CombineEntries = <Value>(
+  first: Timestamped<Value>,
+  second: Timestamped<Value>
+) => Timestamped<Value>;
+
+function combineLists<Item>(
+  first: ListEntries<Item>,
+  second: ListEntries<Item>,
+  combineEntries: CombineEntries
+): ListEntries<Item> {
+  const combined = { ...first };
+  for (const [id, entry] of Object.entries(second)) {
+    combined[id] = first[id] ? combineEntries(first[id], entry) : entry;
+  }
+  return combined;
 }
 
-function mergeLists<Item>(phone: ListEntries<Item>, watch: ListEntries<Item>): ListEntries<Item> {
-  const merged = { ...phone };
-  for (const [id, entry] of Object.entries(watch)) merged[id] = selectNewer(phone[id], entry);
-  return merged;
+/** Applies `combineEntries` to each setting, and to each list entry that both sides have. */
+export function combineSettings(
+  first: SyncedSettings,
+  second: SyncedSettings,
+  combineEntries: CombineEntries
+): SyncedSettings {
+  return {
+    ...Object.fromEntries(
+      SCALAR_SETTING_NAMES.map((name) => [name, combineEntries<unknown>(first[name], second[name])])
+    ),
+    savedWindows: combineLists(first.savedWindows, second.savedWindows, combineEntries),
+    intervalPlans: combineLists(first.intervalPlans, second.intervalPlans, combineEntries),
+  } as SyncedSettings;
 }
 
 /** Takes the newer value of each setting and of each list entry. The phone wins a tie. */
 export function mergeSettings(phone: SyncedSettings, watch: SyncedSettings): SyncedSettings {
-  return {
-    ...Object.fromEntries(
-      SCALAR_SETTING_NAMES.map((name) => [name, selectNewer(phone[name], watch[name])])
-    ),
-    savedWindows: mergeLists(phone.savedWindows, watch.savedWindows),
-    intervalPlans: mergeLists(phone.intervalPlans, watch.intervalPlans),
-  } as SyncedSettings;
+  return combineSettings(phone, watch, (phoneEntry, watchEntry) =>
+    Date.parse(phoneEntry.updatedAt) >= Date.parse(watchEntry.updatedAt) ? phoneEntry : watchEntry
+  );
 }
 
 function areEntriesEqual(first: Timestamped<unknown>, second?: Timestamped<unknown>): boolean {

@@ -15,7 +15,6 @@ const preferencesSchema = z.object({
   /** The last bounds of each metric and mode. */
   lastWindows: z.array(targetWindowSchema),
 });
-const changesSchema = preferencesSchema.partial();
 type Preferences = z.infer<typeof preferencesSchema>;
 
 /** State that stays on the phone. */
@@ -59,8 +58,9 @@ export function createPreferencesStore({
       loadPreferences: () => persistedPreferences.load().catch(savePreferences),
 
       updatePreferences(changes) {
-        changesSinceLaunch = { ...changesSinceLaunch, ...changesSchema.parse(changes) };
-        set(changesSinceLaunch);
+        preferencesSchema.parse({ ...get(), ...changes });
+        changesSinceLaunch = { ...changesSinceLaunch, ...changes };
+        set(changes);
         savePreferences();
       },
     };

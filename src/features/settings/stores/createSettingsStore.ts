@@ -14,7 +14,12 @@ import {
   type StorageStatusStore,
 } from '@/shared/storage';
 
-import { deriveZoneBounds, editSettings, type SettingsChanges } from '../lib/editSettings';
+import {
+  deriveZoneBounds,
+  editSettings,
+  reapplyEdits,
+  type SettingsChanges,
+} from '../lib/editSettings';
 import { areSettingsEqual, mergeSettings } from '../lib/mergeSettings';
 import { createDefaultSettings, getSettingsValues } from '../lib/syncedSettings';
 
@@ -90,8 +95,7 @@ export function createSettingsStore(dependencies: Dependencies): SettingsStore {
     getValue: () => replica,
     onLoad(stored) {
       storedReplica = stored;
-      // After a failed read, edits can precede the load.
-      const settings = deriveZoneBounds(mergeSettings(stored.settings, replica.settings));
+      const settings = reapplyEdits(stored.settings, replica.settings);
       const revision = areSettingsEqual(settings, stored.settings) ? {} : createRevision();
       updateReplica({ ...stored, ...revision, settings });
     },

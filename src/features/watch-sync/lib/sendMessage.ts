@@ -10,9 +10,7 @@ import {
 const MAX_INLINE_MESSAGE_BYTES = 60_000;
 
 /** Returns whether the system accepted `message`. The protocol repeats what is not delivered. */
-async function trySend(watchLink: WatchLink, message: OutgoingMessage): Promise<boolean> {
-  if (watchLink.getPairingStatus() !== 'paired') return false;
-  if (message.transport === 'immediate' && !watchLink.isReachable()) return false;
+function trySend(watchLink: WatchLink, message: OutgoingMessage): Promise<boolean> {
   return watchLink.send(message).then(
     () => true,
     () => false
