@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+import { dragElement, endTouch, expect, openApp, startTouch, test } from './support';
+import { fillSettingsList } from './support/fillSettingsList';
+
+const ROW_HEIGHT = 71;
+
+function listNamesOnWatch(page: Page) {
+  return page.evaluate(() => fakes.watch.getSettings()?.savedWindows.map(({ name }) => name));
+}
+
+test.beforeEach(({ page }) => openApp(page, '/saved-windows', { runCount: 0 }));
+
+test('dragging a handle down reorders the windows', async ({ page }) => {
+  await dragElement(page.getByTestId('drag-handle').first(), { dy: 2 * ROW_HEIGHT });
+
+  await expect.poll(() => listNamesOnWatch(page)).toEqual(['Tempo', 'Recovery', 'Easy run']);
+});
+
+test('dragging a handle up reorders the windows', async ({ page }) => {
+  await dragElement(page.getByTestId('drag-handle').last(), { dy: -ROW_HEIGHT });
+
+  await expect.poll(() => listNamesOnWatch(page)).toEqual(['Easy run', 'Recovery', 'Tempo']);
+});
+
+test('a row held at the bottom scrolls to the end of 200 windows', async ({ page }) => {
+  await fillSettingsList(page, 'savedWindows', 200);
+  const lastRow = page.getByText('Copy 200');
+  await lastRow.waitFor();
+
+  await startTouch(page.getByTestId('drag-handle').first(), { dy: 695 });
+  await expect(lastRow).toBeInViewport({ timeout: 60_000 });
+  await endTouch(page);
+
+  await expect.poll(async () => (await listNamesOnWatch(page))?.indexOf('Easy run')).toBe(199);
+});

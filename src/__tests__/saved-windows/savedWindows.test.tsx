@@ -1,0 +1,121 @@
+import { screen } from 'expo-router/testing-library';
+
+import { SAMPLE_SAVED_WINDOWS } from '../../../dev/synthetic';
+import { renderApp } from '../support/renderApp';
+import { enterText, performAccessibilityAction, pressButton } from '../support/userActions';
+
+function renderSavedWindows(savedWindows = SAMPLE_SAVED_WINDOWS) {
+  return renderApp({ route: '/saved-windows', settings: { savedWindows } });
+}
+
+function listNames(watch) {
+  return watch.getSettings().savedWindows.map(({ name }) => name);
+}
+
+async function saveWindowAs(text) {
+  await pressButton('Save window');
+  enterText(/^Name/, text);
+  await pressButton('Save');
+}
+
+describe('Save window', () => {
+  it.each([
+    ['trims a name', '  Long   run ', 'Long run'],
+    ['names a blank one after its bounds', '', '130–150 bpm'],
+    ['limits a name to 40 characters', 'a'.repeat(200), 'a'.repeat(40)],
+    ['keeps emoji', '🏃‍♀️ Hills', '🏃‍♀️ Hills'],
+  ])('%s', async (_name, text, expected) => {
+    const { watch } = await renderApp();
+
+    await saveWindowAs(text);
+
+    expect(listNames(watch)).toEqual([expected]);
+  });
+
+  it('appends to the list', async () => {
+    const { watch } = await renderApp({ settings: { savedWindows: SAMPLE_SAVED_WINDOWS } });
+
+    await saveWindowAs('Hills');
+
+    expect(listNames(watch)).toEqual(['Easy run', 'Tempo', 'Recovery', 'Hills']);
+  });
+
+  it('names the active window', async () => {
+    const { watch } = await renderApp();
+
+    await saveWindowAs('Hills');
+
+    expect(watch.getSettings().activeWindow.name).toBe('Hills');
+  });
+
+  it('refuses a 201st window', async () => {
+    const savedWindows = Array.from({ length: 200 }, (_, sortIndex) => ({
+      ...SAMPLE_SAVED_WINDOWS[0],
+      id: `window-${sortIndex}`,
+      sortIndex,
+    }));
+    await renderApp({ settings: { savedWindows } });
+
+    await pressButton('Save window');
+
+    expect(screen.getByText('You can keep 200 windows')).toBeOnTheScreen();
+  });
+});
+
+describe('Saved windows', () => {
+  it('shows the empty state', async () => {
+    await renderSavedWindows([]);
+
+    expect(screen.getByText('No saved windows yet')).toBeOnTheScreen();
+  });
+
+  it('applies a tapped window on the Run screen', async () => {
+    await renderSavedWindows();
+
+    await pressButton(/^Tempo/);
+
+    expect(screen.getByLabelText('Target 4:45–5:00 /km')).toBeOnTheScreen();
+  });
+
+  it('renames a window', async () => {
+    const { watch } = await renderSavedWindows();
+
+    await pressButton('Options for Tempo');
+    await pressButton('Rename');
+    enterText(/^Name/, 'Half marathon pace');
+    await pressButton('Save');
+
+    expect(listNames(watch)).toEqual(['Easy run', 'Half marathon pace', 'Recovery']);
+  });
+
+  it('deletes a window after confirmation', async () => {
+    const { watch } = await renderSavedWindows();
+
+    await pressButton('Options for Tempo');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(listNames(watch)).toEqual(['Easy run', 'Recovery']);
+  });
+
+  it('keeps a window whose deletion is canceled', async () => {
+    const { watch } = await renderSavedWindows();
+
+    await pressButton('Options for Tempo');
+    await pressButton('Delete');
+    await pressButton('Cancel');
+
+    expect(listNames(watch)).toEqual(['Easy run', 'Tempo', 'Recovery']);
+  });
+
+  it.each([
+    ['moveUp', ['Tempo', 'Easy run', 'Recovery']],
+    ['moveDown', ['Easy run', 'Recovery', 'Tempo']],
+  ])('reorders by the accessibility action %s', async (actionName, expected) => {
+    const { watch } = await renderSavedWindows();
+
+    await performAccessibilityAction(screen.getByRole('button', { name: /^Tempo/ }), actionName);
+
+    expect(listNames(watch)).toEqual(expected);
+  });
+});
