@@ -29,7 +29,8 @@ defineScreenshot('run-wide-pace-window', {
 });
 
 defineScreenshot('run-invalid-window', {
-  prepare: (page) => dragElement(page.getByTestId('drag-track'), { position: { x: 120, y: 30 }, dx: 120 }),
+  prepare: (page) =>
+    dragElement(page.getByTestId('drag-track'), { position: { x: 120, y: 30 }, dx: 120 }),
   expectedText: 'Window too narrow',
 });
 
@@ -64,7 +65,8 @@ for (const [name, liveRun] of [
   ['no-signal', { cueState: undefined, statusLabel: 'No heart rate', displayedValue: undefined }],
 ] as const) {
   defineScreenshot(`run-live-${name}`, {
-    prepare: (page) => page.evaluate((fields) => fakes.watch.startRun(fields), { ...LIVE_TOTALS, ...liveRun }),
+    prepare: (page) =>
+      page.evaluate((fields) => fakes.watch.startRun(fields), { ...LIVE_TOTALS, ...liveRun }),
     expectedText: 'Running on watch',
   });
 }

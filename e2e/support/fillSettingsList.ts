@@ -8,7 +8,9 @@ export async function fillSettingsList(
 ) {
   await page.waitForFunction(() => fakes.watch.getSettings());
   const sentMessages = await page.evaluate(() => fakes.watchLink.sentMessages);
-  const message = sentMessages.map(({ json }) => JSON.parse(json)).find(({ type }) => type === 'settings');
+  const message = sentMessages
+    .map(({ json }) => JSON.parse(json))
+    .find(({ type }) => type === 'settings');
   const entries = message.payload.settings[listName];
   const ids = Object.keys(entries);
   const { value, updatedAt } = entries[ids[0]];

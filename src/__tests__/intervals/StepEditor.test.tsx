@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_PLAN } from '../../../dev/synthetic';
 import { dragTrack } from '../support/dragTrack';
@@ -42,7 +42,7 @@ it('stores a dragged window', async () => {
 it('stores no window with cues off', async () => {
   const { watch } = await openStep(/^Work/);
 
-  await selectOption('Off');
+  fireEvent(screen.getByRole('switch', { name: 'Cues' }), 'valueChange', false);
   const [work] = await saveAndGetRepeatSteps(watch);
 
   expect(work.window).toBeUndefined();

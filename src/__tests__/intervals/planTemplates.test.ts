@@ -2,7 +2,12 @@ import * as fc from 'fast-check';
 
 import { formatPlanSummary } from '@/features/intervals/lib/planSummary';
 import { createDefaultRepeat, PLAN_TEMPLATES } from '@/features/intervals/lib/planTemplates';
-import { computeZoneBounds, intervalPlanSchema, MAX_HR_LIMITS, RESTING_HR_LIMITS } from '@/shared/model';
+import {
+  computeZoneBounds,
+  intervalPlanSchema,
+  MAX_HR_LIMITS,
+  RESTING_HR_LIMITS,
+} from '@/shared/model';
 
 const ZONE_BOUNDS = [90, 108, 126, 144, 162, 180];
 
@@ -33,7 +38,10 @@ it('creates valid steps for any zones', () => {
   fc.assert(
     fc.property(profiles.map(computeZoneBounds), (zoneBounds) => {
       const blocks = PLAN_TEMPLATES.flatMap((template) => template.createBlocks(zoneBounds));
-      const result = intervalPlanSchema.shape.blocks.safeParse([...blocks, createDefaultRepeat(zoneBounds)]);
+      const result = intervalPlanSchema.shape.blocks.safeParse([
+        ...blocks,
+        createDefaultRepeat(zoneBounds),
+      ]);
       expect(result.error).toBeUndefined();
     }),
     { seed: 1, examples: [[computeZoneBounds({ maxHr: 120, restingHr: 90 })]] }

@@ -30,9 +30,12 @@ describe('parseStepDuration', () => {
     expect(parseStepDuration(text)).toBe(expected);
   });
 
-  it.each(['', 'abc', '4:75', '4:5', '4:', '4 30', '-4', '1e3', '400 km'])('rejects "%s"', (text) => {
-    expect(parseStepDuration(text)).toBeNull();
-  });
+  it.each(['', 'abc', '4:75', '4:5', '4:', '4 30', '-4', '1e3', '400 km'])(
+    'rejects "%s"',
+    (text) => {
+      expect(parseStepDuration(text)).toBeNull();
+    }
+  );
 });
 
 describe('parseStepDistance', () => {

@@ -1,8 +1,14 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { SAMPLE_SAVED_WINDOWS } from '../../../dev/synthetic';
 import { renderApp } from '../support/renderApp';
-import { enterText, performAccessibilityAction, pressButton } from '../support/userActions';
+import {
+  enterText,
+  performAccessibilityAction,
+  pressButton,
+  selectOption,
+} from '../support/userActions';
 
 function renderSavedWindows(savedWindows = SAMPLE_SAVED_WINDOWS) {
   return renderApp({ route: '/saved-windows', settings: { savedWindows } });
@@ -46,6 +52,20 @@ describe('Save window', () => {
     await saveWindowAs('Hills');
 
     expect(watch.getSettings().activeWindow.name).toBe('Hills');
+  });
+
+  it('keeps 9:00 /mi after a switch to km and back', async () => {
+    const activeWindow = { metric: 'pace', mode: 'max', low: 335 };
+    await renderApp({ settings: { units: 'mi', activeWindow } });
+    await pressButton('Increase Fastest');
+    await saveWindowAs('Steady');
+
+    act(() => router.navigate('/settings'));
+    await selectOption('km');
+    await selectOption('mi');
+    act(() => router.navigate('/saved-windows'));
+
+    expect(screen.getByText('Pace · Max 9:00 /mi')).toBeOnTheScreen();
   });
 
   it('refuses a 201st window', async () => {

@@ -6,6 +6,11 @@ import { advanceTime } from './renderApp';
 /** At this width, a heart-rate track has 5 points per bpm and the window's center at 150. */
 const TRACK_WIDTH = 300;
 
+export async function moveTouch(x) {
+  act(() => getByGestureTestId('drag-track').handlers.onUpdate({ x }));
+  await advanceTime();
+}
+
 /** Drags without releasing, which `fireGestureHandler` cannot do. */
 export async function holdTrack({ fromX, toX }) {
   fireEvent(screen.getByTestId('drag-track'), 'layout', {
@@ -16,10 +21,8 @@ export async function holdTrack({ fromX, toX }) {
   act(() => {
     handlers.onBegin({ x: fromX });
     handlers.onStart({ x: fromX + Math.sign(toX - fromX) });
-    handlers.onUpdate({ x: (fromX + toX) / 2 });
-    handlers.onUpdate({ x: toX });
   });
-  await advanceTime();
+  await moveTouch(toX);
 }
 
 export async function releaseTrack() {

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
 
-import { dragTrack, holdTrack } from '../support/dragTrack';
+import { dragTrack, holdTrack, moveTouch } from '../support/dragTrack';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { performAccessibilityAction, pressButton, selectOption } from '../support/userActions';
+
+jest.mock('expo-haptics');
 
 /** Drags the low marker of 141–151 to 150. */
 async function renderNarrowWindow() {
@@ -19,6 +22,30 @@ describe('dragging', () => {
     await holdTrack({ fromX: 200, toX: 225 });
 
     expect(screen.getByLabelText('Target 130–155 bpm')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['screen', 'Saved windows'],
+    ['track', 'Speed up'],
+  ])('does not render the %s for a step', async (_name, text) => {
+    await renderApp();
+    await holdTrack({ fromX: 200, toX: 210 });
+    const { props } = screen.getByText(text, { includeHiddenElements: true });
+
+    await moveTouch(225);
+
+    expect(screen.getByText(text, { includeHiddenElements: true }).props).toBe(props);
+  });
+
+  it('plays one haptic for each whole step', async () => {
+    await renderApp();
+    await holdTrack({ fromX: 200, toX: 210 });
+    selectionAsync.mockClear();
+
+    await moveTouch(211);
+    await moveTouch(215);
+
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   it('writes nothing to storage before the release', async () => {

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
   message: string;
@@ -10,10 +10,7 @@ interface FieldErrorProps {
 
 /** A validation message, which VoiceOver announces when it appears or changes. */
 export function FieldError({ message, align }: FieldErrorProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="captionBold" color="errorText" align={align}>
       {message}

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   compactHighlight: { minWidth: 54, paddingHorizontal: SPACING.md },
-  iconHighlight: { paddingHorizontal: SPACING.s },
+  iconHighlight: { paddingHorizontal: SPACING.s, paddingVertical: SPACING.s },
 });

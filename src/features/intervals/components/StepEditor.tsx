@@ -14,9 +14,16 @@ import { DiscardDialog } from './DiscardDialog';
 import { StepEndFields } from './StepEndFields';
 import { StepTargetFields } from './StepTargetFields';
 
+const KIND_ICONS = {
+  warmUp: 'trending-up',
+  work: 'run-fast',
+  recovery: 'walk',
+  coolDown: 'trending-down',
+} as const;
 const KIND_OPTIONS = stepKindSchema.options.map((value) => ({
   value,
   label: STEP_KIND_LABELS[value],
+  icon: KIND_ICONS[value],
 }));
 
 interface StepEditorProps {

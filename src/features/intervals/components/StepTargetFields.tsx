@@ -3,14 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { replaceLastWindow } from '@/features/live-run';
 import { WindowEditor } from '@/features/target-window';
 import { findWindowError, type TargetWindow } from '@/shared/model';
-import { Card, ListRow, SegmentedControl } from '@/shared/ui';
+import { Card, SwitchRow } from '@/shared/ui';
 
 import type { StepForm } from '../lib/stepForm';
-
-const CUE_OPTIONS = [
-  { value: 'on', label: 'On' },
-  { value: 'off', label: 'Off' },
-];
 
 interface StepTargetFieldsProps {
   form: StepForm;
@@ -28,19 +23,11 @@ export function StepTargetFields({ form, onChange }: StepTargetFieldsProps): Rea
   return (
     <>
       <Card hasPadding={false}>
-        <ListRow
+        <SwitchRow
           title="Cues"
-          titleVariant="bodyBold"
           subtitle={form.hasCues ? 'Taps keep you on target' : 'No taps during this step'}
-          trailing={
-            <SegmentedControl
-              isCompact
-              label="Cues"
-              options={CUE_OPTIONS}
-              value={form.hasCues ? 'on' : 'off'}
-              onChange={(value) => onChange({ hasCues: value === 'on' })}
-            />
-          }
+          isOn={form.hasCues}
+          onChange={(hasCues) => onChange({ hasCues })}
         />
       </Card>
       {form.hasCues && (

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon } from '@/shared/ui';
+import { AppText, Icon, useAnnouncement } from '@/shared/ui';
 import { RADIUS, SPACING, useColors } from '@/theme';
+
+const LABEL = 'Running on watch';
 
 /** Replaces the start button during a run. */
 export function RunningIndicator(): ReactElement {
   const colors = useColors();
+  useAnnouncement(LABEL);
   return (
     <View style={[styles.indicator, { backgroundColor: colors.inRangeBackground }]}>
       <Icon name="watch" color="inRangeText" />
-      <AppText role="status" variant="heading" color="inRangeText">
-        Running on watch
+      <AppText variant="heading" color="inRangeText">
+        {LABEL}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/shared/ui';
+import { Banner, useAnnouncement } from '@/shared/ui';
 
 const BANNERS = {
   indoorPaceWindow: {
@@ -14,7 +14,7 @@ const BANNERS = {
     message: 'Change the pace steps to heart rate to run indoors, or switch to Outdoor.',
   },
   timedOut: {
-    icon: 'watch-vibrate-off',
+    icon: 'watch',
     title: 'Open the app on your watch',
     message: 'It didn’t answer. Keep it unlocked and nearby, then start again.',
   },
@@ -33,5 +33,6 @@ const BANNERS = {
 export type StartProblem = keyof typeof BANNERS;
 
 export function StartProblemBanner({ problem }: { problem: StartProblem }): ReactElement {
+  useAnnouncement(BANNERS[problem].title);
   return <Banner variant="warning" {...BANNERS[problem]} />;
 }

@@ -5,8 +5,8 @@ import Animated, {
   scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Card } from '@/shared/ui';
 import { RADIUS, useColors } from '@/theme';
 
+import { useRenderedRange } from '../hooks/useRenderedRange';
 import { getAutoScrollOffset, getDropIndex, moveId, type RowDrag } from '../lib/rowDrag';
 import { ReorderableRow } from './ReorderableRow';
 
@@ -35,15 +36,20 @@ export function ReorderableList<Item extends { id: string }>({
 }: ReorderableListProps<Item>): ReactElement {
   const colors = useColors();
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [draggedId, setDraggedId] = useState<string | null>(null);
   const dimensions = { rowCount: items.length, rowHeight, viewportHeight };
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y)
+  );
+  const { startIndex, endIndex } = useRenderedRange(scrollOffset, dimensions);
   const orderedIds = useSharedValue(items.map(({ id }) => id));
   const activeDrag = useSharedValue<RowDrag | null>(null);
 
   useEffect(() => orderedIds.set(items.map(({ id }) => id)), [items, orderedIds]);
 
-  const { setActive: setIsAutoScrollActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
+  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
     const drag = activeDrag.get();
     if (!drag) return;
     const offset = getAutoScrollOffset(drag, dimensions, timeSincePreviousFrame ?? 0);
@@ -52,8 +58,11 @@ export function ReorderableList<Item extends { id: string }>({
     scrollTo(scrollViewRef, 0, offset, false);
   }, false);
 
-  function handleDropIndexChange(dropIndex: number | null): void {
-    setIsAutoScrollActive(dropIndex !== null);
+  useEffect(() => autoScroll.setActive(draggedId !== null), [autoScroll, draggedId]);
+
+  /** Called when a row is picked up, passes another, or is dropped. */
+  function reportDragStep(id: string | null): void {
+    setDraggedId(id);
     void selectionAsync();
   }
 
@@ -66,13 +75,30 @@ export function ReorderableList<Item extends { id: string }>({
       if (dropIndex === previousDropIndex) return;
       const drag = activeDrag.get();
       if (drag && dropIndex !== null) orderedIds.set(moveId(orderedIds.get(), drag.id, dropIndex));
-      scheduleOnRN(handleDropIndexChange, dropIndex);
+      scheduleOnRN(reportDragStep, drag && drag.id);
     }
   );
+
+  function renderRow(item: Item, index: number): ReactElement | null {
+    if ((index < startIndex || index > endIndex) && item.id !== draggedId) return null;
+    return (
+      <ReorderableRow
+        key={item.id}
+        id={item.id}
+        index={index}
+        list={{ dimensions, orderedIds, scrollOffset, activeDrag }}
+        isDisabled={isDisabled}
+        onDrop={onMove}
+      >
+        {renderItem(item, index)}
+      </ReorderableRow>
+    );
+  }
 
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
+      onScroll={handleScroll}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       style={styles.list}
     >
@@ -80,18 +106,7 @@ export function ReorderableList<Item extends { id: string }>({
         hasPadding={false}
         style={{ height: items.length * rowHeight, backgroundColor: colors.fill }}
       >
-        {items.map((item, index) => (
-          <ReorderableRow
-            key={item.id}
-            id={item.id}
-            index={index}
-            list={{ dimensions, orderedIds, scrollOffset, activeDrag }}
-            isDisabled={isDisabled}
-            onDrop={onMove}
-          >
-            {renderItem(item, index)}
-          </ReorderableRow>
-        ))}
+        {items.map(renderRow)}
       </Card>
     </Animated.ScrollView>
   );

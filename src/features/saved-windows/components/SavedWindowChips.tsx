@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useSettings } from '@/features/settings';
 import { useIsReadOnly } from '@/features/watch-sync';
-import { formatWindow } from '@/shared/format';
+import { formatWindow, METRIC_LABELS } from '@/shared/format';
 import type { SavedWindow, TargetWindow } from '@/shared/model';
 import { AppText, Card, Icon, ListRow, SectionHeader, Touchable } from '@/shared/ui';
 import { RADIUS, SPACING, useColors } from '@/theme';
@@ -21,6 +21,7 @@ function Chip({ window, isSelected, onPress }: ChipProps): ReactElement {
   const colors = useColors();
   const units = useSettings((settings) => settings.units);
   const isReadOnly = useIsReadOnly();
+  const bounds = formatWindow(window, units);
   return (
     <Touchable
       aria-selected={isSelected}
@@ -36,7 +37,7 @@ function Chip({ window, isSelected, onPress }: ChipProps): ReactElement {
         {window.name}
       </AppText>
       <AppText variant="caption" color={isSelected ? 'inRangeText' : 'textCaption'}>
-        {formatWindow(window, units)}
+        {window.name === bounds ? METRIC_LABELS[window.metric] : bounds}
       </AppText>
     </Touchable>
   );

@@ -48,6 +48,6 @@ export function BoundStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, maxWidth: 200, flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexGrow: 1, maxWidth: 176, flexDirection: 'row', alignItems: 'center' },
   value: { flexGrow: 1, minWidth: 56, alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

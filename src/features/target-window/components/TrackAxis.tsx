@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { formatMetricValue } from '@/shared/format';
 import type { TargetWindow, Units } from '@/shared/model';
@@ -11,6 +11,8 @@ import { getMarkers, getValueAtPosition } from '../lib/trackScale';
 import { convertPositionToX, fitViewport, listLabelPositions } from '../lib/trackViewport';
 
 const LABEL_WIDTH = 56;
+/** Keeps the text of a label at either end within the track. */
+const EDGE_INSET = 12;
 /** A label fades out over this distance past either end of the track. */
 const FADE_DISTANCE = 4;
 
@@ -26,7 +28,7 @@ function AxisLabel({ text, position, layout }: AxisLabelProps): ReactElement {
     const x = convertPositionToX(position, viewport.get(), width);
     return {
       opacity: interpolate(Math.min(x, width - x), [-FADE_DISTANCE, 0], [0, 1], 'clamp'),
-      transform: [{ translateX: x - LABEL_WIDTH / 2 }],
+      transform: [{ translateX: clamp(x, EDGE_INSET, width - EDGE_INSET) - LABEL_WIDTH / 2 }],
     };
   });
 

@@ -43,7 +43,7 @@ const HEART_RATE_SCALE: TrackScale = {
   minPosition: METRIC_LIMITS.hr.min,
   maxPosition: METRIC_LIMITS.hr.max,
   baseSpan: 60,
-  labelInterval: 15,
+  labelInterval: 10,
 };
 
 const PACE_SCALES = { km: createPaceScale('km', 180), mi: createPaceScale('mi', 288) };
