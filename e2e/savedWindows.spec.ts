@@ -25,11 +25,10 @@ test('dragging a handle up reorders the windows', async ({ page }) => {
 
 test('a row held at the bottom scrolls to the end of 200 windows', async ({ page }) => {
   await fillSettingsList(page, 'savedWindows', 200);
-  const lastRow = page.getByText('Copy 200');
-  await lastRow.waitFor();
+  await page.getByText('Copy 10', { exact: true }).waitFor();
 
   await startTouch(page.getByTestId('drag-handle').first(), { dy: 695 });
-  await expect(lastRow).toBeInViewport({ timeout: 60_000 });
+  await expect(page.getByText('Copy 200')).toBeInViewport({ ratio: 1, timeout: 60_000 });
   await endTouch(page);
 
   await expect.poll(async () => (await listNamesOnWatch(page))?.indexOf('Easy run')).toBe(199);

@@ -138,6 +138,15 @@ describe('a window changed during a run', () => {
     expect(screen.getByText('Switch this run to pace?')).toBeOnTheScreen();
   });
 
+  it('asks before a zone changes the metric', async () => {
+    const window = { metric: 'pace', mode: 'max', low: 300 };
+    await renderDuringRun({ route: '/zones', settings: { age: 40 }, liveRun: { window } });
+
+    await pressButton(/^Z3/);
+
+    expect(screen.getByText('Switch this run to heart rate?')).toBeOnTheScreen();
+  });
+
   it('changes the metric on confirmation', async () => {
     const { watch } = await renderDuringRun();
 

@@ -5,10 +5,11 @@ import { advanceTime } from './renderApp';
 
 /** At this width, a heart-rate track has 5 points per bpm and the window's center at 150. */
 const TRACK_WIDTH = 300;
+const FRAME_MS = 17;
 
 export async function moveTouch(x) {
   act(() => getByGestureTestId('drag-track').handlers.onUpdate({ x }));
-  await advanceTime();
+  await advanceTime(FRAME_MS);
 }
 
 /** Drags without releasing, which `fireGestureHandler` cannot do. */

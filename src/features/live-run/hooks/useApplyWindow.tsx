@@ -31,9 +31,10 @@ export function useApplyWindow(): ApplyWindowResult {
 
   function storeWindow({ window, onApplied }: WindowRequest): void {
     setPendingRequest(null);
-    if (window.metric !== activeWindow.metric || window.mode !== activeWindow.mode) {
-      updatePreferences({ lastWindows: replaceLastWindow(lastWindows, activeWindow) });
-    }
+    // `activeWindow` is not among the last windows yet if it was set on the watch.
+    updatePreferences({
+      lastWindows: [activeWindow, window].reduce(replaceLastWindow, lastWindows),
+    });
     updateSettings({ activeWindow: window });
     onApplied?.();
   }

@@ -2,11 +2,8 @@ import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  scrollTo,
   useAnimatedReaction,
-  useAnimatedRef,
   useAnimatedScrollHandler,
-  useFrameCallback,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,8 +11,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Card } from '@/shared/ui';
 import { RADIUS, useColors } from '@/theme';
 
+import { useAutoScroll } from '../hooks/useAutoScroll';
 import { useRenderedRange } from '../hooks/useRenderedRange';
-import { getAutoScrollOffset, getDropIndex, moveId, type RowDrag } from '../lib/rowDrag';
+import { getDropIndex, moveId, type RowDrag } from '../lib/rowDrag';
 import { ReorderableRow } from './ReorderableRow';
 
 interface ReorderableListProps<Item> {
@@ -38,7 +36,6 @@ export function ReorderableList<Item extends { id: string }>({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const dimensions = { rowCount: items.length, rowHeight, viewportHeight };
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollOffset.set(contentOffset.y)
@@ -46,19 +43,9 @@ export function ReorderableList<Item extends { id: string }>({
   const { startIndex, endIndex } = useRenderedRange(scrollOffset, dimensions);
   const orderedIds = useSharedValue(items.map(({ id }) => id));
   const activeDrag = useSharedValue<RowDrag | null>(null);
+  const scrollViewRef = useAutoScroll(activeDrag, dimensions, draggedId !== null);
 
   useEffect(() => orderedIds.set(items.map(({ id }) => id)), [items, orderedIds]);
-
-  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const drag = activeDrag.get();
-    if (!drag) return;
-    const offset = getAutoScrollOffset(drag, dimensions, timeSincePreviousFrame ?? 0);
-    if (offset === drag.scrollOffset) return;
-    activeDrag.set({ ...drag, scrollOffset: offset });
-    scrollTo(scrollViewRef, 0, offset, false);
-  }, false);
-
-  useEffect(() => autoScroll.setActive(draggedId !== null), [autoScroll, draggedId]);
 
   /** Called when a row is picked up, passes another, or is dropped. */
   function reportDragStep(id: string | null): void {

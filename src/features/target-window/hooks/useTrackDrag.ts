@@ -1,11 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   Easing,
+  useAnimatedReaction,
   useFrameCallback,
   useSharedValue,
   withTiming,
+  type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -43,6 +45,26 @@ export interface TrackLayout {
   width: number;
 }
 
+/** Advances the drag's `scrollOffset` on each frame in which a marker is held at an edge. */
+function useEdgeScroll(
+  activeDrag: SharedValue<MarkerDrag | null>,
+  scale: TrackScale,
+  isActive: boolean
+): void {
+  const scrollTrack = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const drag = activeDrag.get();
+      if (!drag) return;
+      const distance = getEdgeScroll(drag, scale, timeSincePreviousFrame ?? 0);
+      if (distance !== 0) activeDrag.set({ ...drag, scrollOffset: drag.scrollOffset + distance });
+    },
+    [activeDrag, scale]
+  );
+  const frameCallback = useFrameCallback(scrollTrack, false);
+  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+}
+
 export function useTrackDrag(options: TrackDragOptions): { pan: PanGesture; layout: TrackLayout } {
   const { scale, width, onStep, onRelease } = options;
   const { left, right } = options.markers;
@@ -62,26 +84,20 @@ export function useTrackDrag(options: TrackDragOptions): { pan: PanGesture; layo
     onRelease(releasedMarkers);
   }
 
-  function applyDrag(drag: MarkerDrag): void {
-    'worklet';
-    const { center, span } = drag.startViewport;
-    const previous = markers.get();
-    const dragged = getDraggedMarkers(drag, scale);
-    activeDrag.set(drag);
-    viewport.set({ center: center + drag.scrollOffset, span });
-    if (dragged.left === previous.left && dragged.right === previous.right) return;
-    markers.set(dragged);
-    scheduleOnRN(reportStep, dragged);
-  }
+  useAnimatedReaction(
+    () => activeDrag.get(),
+    (drag) => {
+      if (!drag) return;
+      const { center, span } = drag.startViewport;
+      viewport.set({ center: center + drag.scrollOffset, span });
+      const dragged = getDraggedMarkers(drag, scale);
+      if (dragged.left === markers.get().left && dragged.right === markers.get().right) return;
+      markers.set(dragged);
+      scheduleOnRN(reportStep, dragged);
+    }
+  );
 
-  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const drag = activeDrag.get();
-    if (!drag) return;
-    const distance = getEdgeScroll(drag, scale, timeSincePreviousFrame ?? 0);
-    if (distance !== 0) applyDrag({ ...drag, scrollOffset: drag.scrollOffset + distance });
-  }, false);
-
-  useEffect(() => edgeScroll.setActive(isDragging), [edgeScroll, isDragging]);
+  useEdgeScroll(activeDrag, scale, isDragging);
 
   useEffect(() => {
     if (isDragging) return;
@@ -103,18 +119,19 @@ export function useTrackDrag(options: TrackDragOptions): { pan: PanGesture; layo
         isMovingRight: x > touchStartX.get(),
       };
       const target = findMoveTarget(startMarkers, touch, startViewport.span);
-      applyDrag({ target, startMarkers, startViewport, touchOffset: 0, scrollOffset: 0 });
+      activeDrag.set({ target, startMarkers, startViewport, touchOffset: 0, scrollOffset: 0 });
       scheduleOnRN(setIsDragging, true);
     })
     .onUpdate(({ x }) => {
       const drag = activeDrag.get();
       if (!drag) return;
       const touchOffset = ((x - touchStartX.get()) / width) * drag.startViewport.span;
-      applyDrag({ ...drag, touchOffset });
+      activeDrag.set({ ...drag, touchOffset });
     })
     .onEnd(() => {
+      const drag = activeDrag.get();
       activeDrag.set(null);
-      scheduleOnRN(reportRelease, markers.get());
+      if (drag) scheduleOnRN(reportRelease, getDraggedMarkers(drag, scale));
     });
 
   return { pan, layout: { markers, viewport, scale, width } };
