@@ -1,0 +1,44 @@
+import { expect, openApp, test } from './support';
+
+test.use({ viewport: { width: 1280, height: 900 } });
+
+test('a first visit leads through onboarding to the sample data', async ({ page }) => {
+  await openApp(page, '/', { onboarding: 'show' });
+
+  await page.getByRole('button', { name: 'Get started' }).click();
+
+  await expect(page.getByRole('button', { name: 'Easy run' })).toBeVisible();
+});
+
+test('an edit survives a reload', async ({ page }) => {
+  await openApp(page, '/settings');
+  await page.getByRole('radio', { name: 'Tuner' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'Tuner' })).toBeChecked();
+});
+
+test('the panel changes a fake while the app runs', async ({ page }) => {
+  await openApp(page, '/settings');
+
+  await page.getByLabel('Watch', { exact: true }).selectOption('unpaired');
+
+  await expect(page.getByText('Pair a watch to use cues')).toBeVisible();
+});
+
+test('a reset returns to onboarding', async ({ page }) => {
+  await openApp(page, '/settings');
+
+  await page.getByRole('button', { name: 'Reset everything' }).click();
+
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
+});
+
+test('a dialog has the width of the phone', async ({ page }) => {
+  await openApp(page, '/settings');
+
+  await page.getByRole('button', { name: /^Age/ }).click();
+
+  expect(await page.getByRole('dialog').boundingBox()).toMatchObject({ width: 390 });
+});
