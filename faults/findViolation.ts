@@ -13,7 +13,8 @@ import { generateSchedule } from './generateSchedule';
 const IN_FLIGHT_TIMEOUT_S = 180;
 /** Longer than the watch's retry interval for runs, and than the health store's longest delay. */
 const CONVERGENCE_TIMEOUT_S = 390;
-const SILENCE_DURATION_S = 60;
+/** Longer than either device's retry interval for settings. */
+const RETRY_TIMEOUT_S = 60;
 
 /** Neither relaunches a running app nor reconnects a reachable link, so retries must suffice. */
 async function stopFaults(simulation: Simulation): Promise<void> {
@@ -47,12 +48,14 @@ async function checkConvergence(simulation: Simulation): Promise<void> {
   await advanceTime(CONVERGENCE_TIMEOUT_S);
   await openAppAndCheckData(simulation);
   const sentCount = channel.countSent();
-  await advanceTime(SILENCE_DURATION_S);
+  await advanceTime(RETRY_TIMEOUT_S);
   assert(channel.countSent() === sentCount, 'A device is still resending');
 
   // A relaunch shows that the data is on disk. The watch also repeats failed file deletions then.
   phone.getProcess()?.kill();
   await sendToWatch({ type: 'kill' }, { type: 'launch' });
+  phone.openApp();
+  await advanceTime(RETRY_TIMEOUT_S);
   checkNothingIsPending(simulation, await openAppAndCheckData(simulation));
 }
 
