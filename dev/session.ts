@@ -23,7 +23,9 @@ interface Session {
 function parseOptions(parameters: object): DevOptions {
   const result = devOptionsSchema.safeParse(parameters);
   if (result.success) return result.data;
-  throw new Error(`Invalid URL parameter\n${z.prettifyError(result.error)}`);
+  const message = `Invalid URL parameter\n${z.prettifyError(result.error)}`;
+  document.body.innerText = message;
+  throw new Error(message);
 }
 
 function loadSession(): Session {

@@ -42,3 +42,13 @@ test('a dialog has the width of the phone', async ({ page }) => {
 
   expect(await page.getByRole('dialog').boundingBox()).toMatchObject({ width: 390 });
 });
+
+test.describe(() => {
+  test.use({ expectedError: /Invalid URL parameter/ });
+
+  test('an invalid URL parameter is named on the page', async ({ page }) => {
+    await page.goto('/?runCount=many');
+
+    await expect(page.getByText(/Invalid URL parameter.*runCount/)).toBeVisible();
+  });
+});

@@ -38,8 +38,8 @@ export function ControlPanel(): ReactElement | null {
         <SimulatorControls simulator={simulator} />
       ) : (
         <div className="buttons">
-          <button onClick={() => services.watch.startRun()}>Start</button>
-          <button onClick={services.watch.endRun}>End</button>
+          <button onClick={() => services.watch.startRun()}>Start a run</button>
+          <button onClick={services.watch.endRun}>End the run</button>
         </div>
       )}
 

@@ -1,4 +1,5 @@
 import { defineScreenshot } from '../support';
+import { tapControls } from '../support/tapControls';
 
 const route = '/settings';
 
@@ -9,7 +10,7 @@ defineScreenshot('settings-scrolled', { route, expectedText: 'Cues', isScrolled:
 defineScreenshot('settings-waiting-for-watch', {
   route,
   options: { watch: 'unreachable' },
-  prepare: (page) => page.getByRole('radio', { name: 'mi', exact: true }).tap(),
+  prepare: (page) => tapControls(page, 'mi'),
   expectedText: 'Waiting for watch',
 });
 
@@ -21,16 +22,16 @@ defineScreenshot('settings-no-watch', {
 
 defineScreenshot('settings-age-dialog', {
   route,
-  prepare: (page) => page.getByRole('button', { name: /^Age/ }).tap(),
+  prepare: (page) => tapControls(page, /^Age/),
   expectedText: 'Your age',
 });
 
 defineScreenshot('settings-invalid-maximum-heart-rate', {
   route,
   async prepare(page) {
-    await page.getByRole('button', { name: 'Maximum heart rate' }).tap();
+    await tapControls(page, /^Maximum heart rate/);
     await page.getByLabel('Beats per minute').fill('300');
-    await page.getByRole('button', { name: 'Save' }).tap();
+    await tapControls(page, 'Save');
   },
   expectedText: 'Enter a whole number from 120 to 220',
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreenshot } from '../support';
+import { tapControls } from '../support/tapControls';
 
 const route = '/zones';
 
@@ -34,12 +35,12 @@ defineScreenshot('zones-invalid-age', {
 defineScreenshot('zones-personal', {
   route,
   async prepare(page) {
-    await page.getByRole('button', { name: 'Maximum heart rate' }).tap();
+    await tapControls(page, /^Maximum heart rate/);
     await page.getByLabel('Beats per minute').fill('190');
-    await page.getByRole('button', { name: 'Save' }).tap();
-    await page.getByRole('button', { name: 'Resting heart rate' }).tap();
+    await tapControls(page, 'Save');
+    await tapControls(page, /^Resting heart rate/);
     await page.getByLabel('Beats per minute').fill('50');
-    await page.getByRole('button', { name: 'Save' }).tap();
+    await tapControls(page, 'Save');
   },
   expectedText: '134–148 bpm',
 });

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeNotifier, createFakeStorage } from '../../../dev/fakes';
 import { createRunSummary } from '../../../dev/synthetic';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton, selectOption } from '../support/userActions';
 
 const route = '/settings';
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
 
 it('shows "Page not found" for an unknown route', async () => {
   await renderApp({ route: '/unknown' });
@@ -20,7 +16,7 @@ it('shows "Page not found" for an unknown route', async () => {
 it('leads from an unknown route to the Run screen', async () => {
   await renderApp({ route: '/unknown' });
 
-  await pressText('Go to Run');
+  await pressButton('Go to Run');
 
   expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
 });
@@ -29,7 +25,7 @@ describe('a failed write', () => {
   async function failWrite() {
     const { storage } = await renderApp({ route });
     storage.setWriteFailure(true);
-    await pressText('Relaxed');
+    await selectOption('Relaxed');
     return storage;
   }
 
@@ -43,7 +39,7 @@ describe('a failed write', () => {
     const storage = await failWrite();
     storage.setWriteFailure(false);
 
-    await pressText('Retry');
+    await pressButton('Retry');
 
     expect(screen.queryByText('Couldn’t save your changes')).toBeNull();
   });
@@ -59,7 +55,7 @@ describe('an unreadable record', () => {
   it('has a banner that can be dismissed', async () => {
     await renderApp({ storage: createFakeStorage({ 'settings/0': '{' }) });
 
-    await pressText('OK');
+    await pressButton('OK');
 
     expect(screen.queryByText('Some saved data couldn’t be read')).toBeNull();
   });
@@ -81,7 +77,7 @@ it('recovers from an unexpected error on "Try again"', async () => {
   notifier.setSubscribeFailure(false);
   logError.mockRestore();
 
-  await pressText('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
 });
@@ -92,6 +88,19 @@ it('opens the run of a tapped notification', async () => {
 
   await act(async () => notifier.pressNotification('run-7'));
   await advanceTime();
+
+  expect(screen.getByText('40:12 in window')).toBeOnTheScreen();
+});
+
+it('opens the run of the notification that launched the app', async () => {
+  const notifier = createFakeNotifier();
+  jest.spyOn(notifier, 'onRunPress').mockImplementationOnce((handler) => {
+    handler('run-7');
+    return () => {};
+  });
+  const cachedSummaries = [createRunSummary({ runId: 'run-7', secondsInWindow: 2412 })];
+
+  await renderApp({ notifier, cachedSummaries });
 
   expect(screen.getByText('40:12 in window')).toBeOnTheScreen();
 });

@@ -1,14 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeHealthStore } from '../../../dev/fakes';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressButton, selectOption } from '../support/userActions';
 
 const FIRST_LAUNCH = { hasCompletedOnboarding: false };
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
 
 describe('health access', () => {
   it('is not requested before the runner taps', async () => {
@@ -24,7 +20,7 @@ describe('health access', () => {
     const healthStore = createFakeHealthStore({ permission: 'notDetermined' });
     await renderApp({ ...FIRST_LAUNCH, healthStore });
 
-    await pressText('Allow health access');
+    await pressButton('Allow health access');
 
     expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
   });
@@ -42,7 +38,7 @@ describe('health access', () => {
     await renderApp({ ...FIRST_LAUNCH, healthStore });
     healthStore.setPermission('granted');
 
-    await pressText('Allow health access');
+    await pressButton('Allow health access');
 
     expect(requestRead).not.toHaveBeenCalled();
   });
@@ -54,7 +50,7 @@ describe('health access', () => {
     });
     await renderApp({ ...FIRST_LAUNCH, healthStore });
 
-    await pressText('Allow health access');
+    await pressButton('Allow health access');
 
     expect(screen.getByText('Health access is off')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Get started' })).toBeEnabled();
@@ -65,7 +61,7 @@ describe('health access', () => {
     jest.spyOn(healthStore, 'requestRead').mockRejectedValue(new Error('Unavailable'));
     await renderApp({ ...FIRST_LAUNCH, healthStore });
 
-    await pressText('Allow health access');
+    await pressButton('Allow health access');
 
     expect(screen.getByText('Couldn’t open Health. Please try again.')).toBeOnTheScreen();
   });
@@ -74,7 +70,7 @@ describe('health access', () => {
     const healthStore = createFakeHealthStore({ permission: 'notDetermined' });
     await renderApp({ ...FIRST_LAUNCH, healthStore });
 
-    await pressText('Not now');
+    await pressButton('Not now');
 
     expect(screen.getByText('Start on Watch')).toBeOnTheScreen();
   });
@@ -100,14 +96,14 @@ it('removes the pairing message when a watch is paired', async () => {
 it('sends the chosen warm-up to the watch', async () => {
   const { watch } = await renderApp(FIRST_LAUNCH);
 
-  await pressText('5 min');
+  await selectOption('5 min');
 
   expect(watch.getSettings()).toMatchObject({ warmUpMuteDurationS: 300 });
 });
 
 it('is not shown at the next launch', async () => {
   const { storage } = await renderApp(FIRST_LAUNCH);
-  await pressText('Get started');
+  await pressButton('Get started');
   screen.unmount();
 
   await renderApp({ storage });

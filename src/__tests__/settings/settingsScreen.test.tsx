@@ -4,24 +4,15 @@ import { Linking } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/fakes';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { enterText, pressButton, selectOption } from '../support/userActions';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 const route = '/settings';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function selectOption(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime();
-}
-
 async function editProfile(rowName: RegExp, text: string) {
   await pressButton(rowName);
-  fireEvent.changeText(screen.getByLabelText(/Your age|Beats per minute/), text);
+  enterText(/Your age|Beats per minute/, text);
   await pressButton('Save');
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const route = '/zones';
 
@@ -12,11 +13,6 @@ function typeAge(text: string) {
 async function enterAge(text: string) {
   typeAge(text);
   fireEvent(screen.getByLabelText('Your age'), 'blur');
-  await advanceTime();
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime();
 }
 

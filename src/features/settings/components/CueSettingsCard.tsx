@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
 
 import { useIsReadOnly } from '@/features/watch-sync';
-import { Card, Divider, ListRow } from '@/shared/ui';
-import { useColors } from '@/theme';
+import { Card, Divider, SwitchRow } from '@/shared/ui';
 
 import { useSettings, useUpdateSettings } from '../hooks/useSettings';
 import { formatSensitivity } from '../lib/formatSensitivity';
@@ -11,7 +9,6 @@ import { SegmentedSetting } from './SegmentedSetting';
 import { WarmUpSetting } from './WarmUpSetting';
 
 export function CueSettingsCard(): ReactElement {
-  const colors = useColors();
   const { sensitivity, units, isQuietWhenStopped } = useSettings((settings) => settings);
   const updateSettings = useUpdateSettings();
   const isReadOnly = useIsReadOnly();
@@ -28,21 +25,12 @@ export function CueSettingsCard(): ReactElement {
         ]}
       />
       <Divider />
-      <ListRow
+      <SwitchRow
         title="Quiet when stopped"
         subtitle="No “Speed up” at a red light"
-        trailing={
-          // On iOS, Switch aligns itself to the top of its parent.
-          <View>
-            <Switch
-              aria-label="Quiet when stopped"
-              value={isQuietWhenStopped}
-              disabled={isReadOnly}
-              trackColor={{ true: colors.inRangeMark, false: colors.fill }}
-              onValueChange={(value) => updateSettings({ isQuietWhenStopped: value })}
-            />
-          </View>
-        }
+        isOn={isQuietWhenStopped}
+        isDisabled={isReadOnly}
+        onChange={(isOn) => updateSettings({ isQuietWhenStopped: isOn })}
       />
       <Divider />
       <WarmUpSetting />

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MISSING_VALUE, ZONE_NAMES } from '@/shared/format';
 import { ZONE_PERCENT_BOUNDS, type TargetWindow, type ZoneBounds } from '@/shared/model';
@@ -33,7 +34,7 @@ export function ZoneList({ zoneBounds, onSelect }: ZoneListProps): ReactElement 
             subtitle={`${formatRange(ZONE_PERCENT_BOUNDS, index)}% · ${ZONE_PURPOSES[index]}`}
             leading={<ColorBar color={ZONE_COLORS[index]} />}
             trailing={
-              <AppText variant="bodyBold">
+              <AppText variant="bodyBold" align="right" style={styles.range}>
                 {zoneBounds ? formatRange(zoneBounds, index) : MISSING_VALUE}
                 <AppText variant="captionBold" color="textCaption">
                   {' bpm'}
@@ -51,3 +52,8 @@ export function ZoneList({ zoneBounds, onSelect }: ZoneListProps): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the unit wraps to a second line.
+  range: { maxWidth: 108 },
+});
