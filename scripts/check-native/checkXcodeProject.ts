@@ -42,6 +42,7 @@ export function checkXcodeProject(projectDirectory: string): void {
   checkEmbedding(phone, watch);
   checkCapabilities(phone, PHONE_INFO);
   checkCapabilities(watch, WATCH_INFO);
+  checkSceneManifest(path.join(iosDirectory, getSetting(phone, 'INFOPLIST_FILE')));
   checkWatchFiles(path.join(projectDirectory, 'watch/app'));
 }
 
@@ -94,6 +95,12 @@ function checkPlist(filePath: string, expectedValues: PlistValues): void {
     if (expected instanceof RegExp) assert.match(String(values[key]), expected, message);
     else assert.deepEqual(values[key], expected, message);
   }
+}
+
+/** An app built with Xcode 27 crashes at launch unless it uses the scene life cycle. */
+function checkSceneManifest(filePath: string): void {
+  const values: PlistValues = plist.parse(readFileSync(filePath, 'utf8'));
+  assert(values.UIApplicationSceneManifest, `Expected UIApplicationSceneManifest in ${filePath}`);
 }
 
 /** Xcode compiles the whole directory as one module, in which file names must be unique. */
