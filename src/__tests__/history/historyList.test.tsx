@@ -112,7 +112,7 @@ describe('states', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderHistory({ healthStore: createFakeHealthStore({ permission: 'denied' }) });
 
-    await pressButton('Open Settings');
+    fireEvent.press(screen.getByLabelText('Settings'));
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });

@@ -12,7 +12,10 @@ import { RunList } from './RunList';
 
 function HealthBanner(): ReactElement | null {
   const notice = useHealthNotice();
-  return notice && <Banner variant="warning" {...notice} />;
+  if (!notice) return null;
+  return (
+    <Banner variant="warning" icon={notice.icon} title={notice.title} action={notice.action} />
+  );
 }
 
 function EmptyHistory(): ReactElement {

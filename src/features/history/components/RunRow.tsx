@@ -43,7 +43,7 @@ export const RunRow = memo(function RunRow(props: RunRowProps): ReactElement {
         <PercentRing run={run} size="small" />
         <View style={styles.description}>
           <AppText variant="bodyBold">{dateLabel}</AppText>
-          <AppText variant="caption" color="textCaption" numberOfLines={2}>
+          <AppText variant="caption" color="textCaption">
             {target}
           </AppText>
         </View>

@@ -31,7 +31,7 @@ export function useHealthNotice(): HealthNotice | null {
       icon: 'heart-off-outline',
       title: 'Allow health access to see runs',
       message: 'Turn on Workouts in Privacy & Security › Health › Holdpace.',
-      action: { label: 'Open Settings', onPress: () => Linking.openSettings() },
+      action: { label: 'Settings', onPress: () => Linking.openSettings() },
     };
   }
   if (permissionStatus === 'notDetermined') {

@@ -64,8 +64,8 @@ export function SplitsCard({ samples, units }: { samples: Samples; units: Units 
   const columns: TableColumn<Split>[] = [
     {
       title: units,
-      flex: 2,
-      alignItems: 'flex-start',
+      flex: 2.2,
+      titleAlign: 'left',
       renderCell: (split, index) => (
         <AppText color="textSecondary">{formatName(split, index)}</AppText>
       ),
@@ -73,7 +73,7 @@ export function SplitsCard({ samples, units }: { samples: Samples; units: Units 
     {
       title: `Pace /${units}`,
       flex: 5.5,
-      alignItems: 'stretch',
+      titleAlign: 'left',
       renderCell: (split) => (
         <PaceCell
           pace={formatAveragePace(split, units)}
@@ -84,14 +84,14 @@ export function SplitsCard({ samples, units }: { samples: Samples; units: Units 
     {
       title: 'bpm',
       flex: 2,
-      alignItems: 'flex-end',
-      renderCell: (split) => <AppText>{formatAverageHr(split)}</AppText>,
+      titleAlign: 'right',
+      renderCell: (split) => <AppText align="right">{formatAverageHr(split)}</AppText>,
     },
     {
       title: 'In window',
       flex: 3,
-      alignItems: 'flex-end',
-      renderCell: (split) => <AppText>{formatPercentInWindow(split)}</AppText>,
+      titleAlign: 'right',
+      renderCell: (split) => <AppText align="right">{formatPercentInWindow(split)}</AppText>,
     },
   ];
 

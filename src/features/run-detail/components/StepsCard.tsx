@@ -59,12 +59,14 @@ function formatRowLabel({ step, time, average, inWindow }: StepRow): string {
   return parts.join(', ');
 }
 
-function Cell({ value, caption }: CellText): ReactElement {
+function Cell({ value, caption, align }: CellText & { align?: 'right' }): ReactElement {
   return (
     <>
-      <AppText variant="label">{value}</AppText>
+      <AppText variant="label" align={align}>
+        {value}
+      </AppText>
       {caption !== undefined && (
-        <AppText variant="caption" color="textCaption">
+        <AppText variant="caption" color="textCaption" align={align}>
           {caption}
         </AppText>
       )}
@@ -76,7 +78,7 @@ const COLUMNS: TableColumn<StepRow>[] = [
   {
     title: 'Step',
     flex: 2.2,
-    alignItems: 'stretch',
+    titleAlign: 'left',
     renderCell: ({ color, step }) => (
       <View style={styles.stepCell}>
         <ColorBar color={color} />
@@ -86,18 +88,23 @@ const COLUMNS: TableColumn<StepRow>[] = [
       </View>
     ),
   },
-  { title: 'Time', flex: 1.1, alignItems: 'flex-end', renderCell: (row) => <Cell {...row.time} /> },
   {
-    title: 'Average',
+    title: 'Time',
+    flex: 1.1,
+    titleAlign: 'right',
+    renderCell: (row) => <Cell align="right" {...row.time} />,
+  },
+  {
+    title: 'Avg',
     flex: 1,
-    alignItems: 'flex-end',
-    renderCell: (row) => <Cell {...row.average} />,
+    titleAlign: 'right',
+    renderCell: (row) => <Cell align="right" {...row.average} />,
   },
   {
     title: 'In window',
     flex: 1.1,
-    alignItems: 'flex-end',
-    renderCell: (row) => <Cell {...row.inWindow} />,
+    titleAlign: 'right',
+    renderCell: (row) => <Cell align="right" {...row.inWindow} />,
   },
 ];
 

@@ -12,7 +12,7 @@ export interface TableColumn<Row> {
   title: string;
   /** The column's share of the width. */
   flex: number;
-  alignItems: 'flex-start' | 'flex-end' | 'stretch';
+  titleAlign: 'left' | 'right';
   renderCell: (row: Row, index: number) => ReactNode;
 }
 
@@ -36,20 +36,24 @@ export function TableCard<Row>(props: TableCardProps<Row>): ReactElement | null 
     <TitledCard title={title}>
       <View role="table" aria-label={title} style={styles.table}>
         <View aria-hidden style={styles.row}>
-          {columns.map(({ title: columnTitle, flex, alignItems }) => (
-            <View key={columnTitle} style={{ flex, alignItems }}>
-              <AppText variant="axis" color="textCaption" numberOfLines={1} adjustsFontSizeToFit>
-                {columnTitle}
-              </AppText>
-            </View>
+          {columns.map(({ title: columnTitle, flex, titleAlign }) => (
+            <AppText
+              key={columnTitle}
+              variant="axis"
+              color="textCaption"
+              align={titleAlign}
+              style={{ flex }}
+            >
+              {columnTitle}
+            </AppText>
           ))}
         </View>
         {visibleRows.map((row, index) => (
           <Fragment key={index}>
             <Divider />
             <View accessible role="row" aria-label={formatRowLabel(row, index)} style={styles.row}>
-              {columns.map(({ title: columnTitle, flex, alignItems, renderCell }) => (
-                <View key={columnTitle} role="cell" style={{ flex, alignItems }}>
+              {columns.map(({ title: columnTitle, flex, renderCell }) => (
+                <View key={columnTitle} role="cell" style={{ flex }}>
                   {renderCell(row, index)}
                 </View>
               ))}
