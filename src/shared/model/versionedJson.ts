@@ -3,7 +3,7 @@ import type { z } from 'zod';
 export type ParseResult<Value> =
   { status: 'valid'; value: Value } | { status: 'invalid' | 'newerVersion'; reason: string };
 
-export interface VersionedFormat<Value> {
+interface VersionedFormat<Value> {
   versionField: 'protocolVersion' | 'schemaVersion';
   version: number;
   schema: z.ZodType<Value>;

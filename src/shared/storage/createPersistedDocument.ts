@@ -17,7 +17,7 @@ interface Options<Value> {
   onSave?(value: Value): void;
 }
 
-export interface PersistedDocument {
+interface PersistedDocument {
   /** Rejects if the storage fails. Does nothing after its first success. */
   load(): Promise<void>;
   /** Writes the current value. Loads first, so that it never replaces a value that is unread. */

@@ -1,4 +1,4 @@
-export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in order. A rejection affects no other task. */
 export function createTaskQueue(): Enqueue {

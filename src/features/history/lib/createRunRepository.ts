@@ -79,8 +79,8 @@ export function createRunRepository(
     const { values, failedKeys } = await recordStorage.readRecords(keys, summaryRecordSchema);
     for (const record of values) {
       const { runId } = record.summary;
-      if (!deletedRunIds.has(runId) && !recordsByRunId.has(runId))
-        recordsByRunId.set(runId, record);
+      if (deletedRunIds.has(runId) || recordsByRunId.has(runId)) continue;
+      recordsByRunId.set(runId, record);
     }
     return failedKeys;
   }

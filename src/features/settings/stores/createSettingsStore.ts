@@ -35,7 +35,7 @@ const replicaSchema = z.object({
 });
 type Replica = z.infer<typeof replicaSchema>;
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   isAcknowledged: boolean;
   /** The settings to send: null until the revision is stored, and once it is acknowledged. */

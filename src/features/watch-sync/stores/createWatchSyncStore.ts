@@ -8,7 +8,7 @@ import type { SyncDependencies } from '../lib/syncDependencies';
 
 const RESEND_INTERVAL_MS = 30_000;
 
-export type SyncStatus = 'synced' | 'waiting' | 'noWatch';
+type SyncStatus = 'synced' | 'waiting' | 'noWatch';
 
 export interface WatchSyncState {
   pairingStatus: PairingStatus;
