@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { dragElement, expect, longPressElement, openApp, startTouch, test } from './support';
+import {
+  dragElement,
+  expect,
+  getButton,
+  longPressElement,
+  openApp,
+  startTouch,
+  test,
+} from './support';
 
 const SWIPE_LEFT = { dx: -120 };
 
 const getRow = (page: Page, duration: string) => page.getByRole('button', { name: duration });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('acceptance check 9: a swipe and a confirmation delete a run', async ({ page }) => {
   await openApp(page, '/history', { runCount: 2 });

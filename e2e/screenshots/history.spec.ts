@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScreenshot, dragElement, longPressElement, startTouch } from '../support';
+import { defineScreenshot, dragElement, getButton, longPressElement, startTouch } from '../support';
 
 const route = '/history';
 const ACCESS_MESSAGE = 'Allow health access to see runs';
@@ -86,7 +86,7 @@ defineScreenshot('history-delete-failed', {
   options: { health: 'deleteFailure' },
   prepare: async (page) => {
     await longPressElement(getSecondRow(page));
-    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+    await getButton(page, 'Delete').tap();
   },
   expectedText: 'Couldn’t delete this run',
 });

@@ -60,3 +60,7 @@ it('counts muted and stationary seconds toward neither time total', () => {
 it.each([0, 600])('returns no split for %d seconds without distance', (durationS) => {
   expect(computeSplits(createSamples({ durationS, paceSecPerKm: null }), 1000)).toEqual([]);
 });
+
+it('stops at 1,000 km of a corrupt distance', () => {
+  expect(computeSplits(createSamples({ durationS: 60, jumpM: 1e15 }), 1000)).toHaveLength(1000);
+});

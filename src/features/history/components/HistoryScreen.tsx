@@ -28,7 +28,7 @@ function EmptyHistory(): ReactElement {
   return (
     <EmptyState
       icon="run"
-      title="No runs yet. Start one from your watch."
+      title={'No runs yet.\nStart one from your watch.'}
       message="Each run appears here with the time you spent in your window."
     />
   );

@@ -86,6 +86,6 @@ export function ChartSection({ recordingResult: result, units }: ChartSectionPro
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
+  section: { gap: SPACING.md, marginTop: SPACING.xs },
   loading: { height: CHART_HEIGHT },
 });

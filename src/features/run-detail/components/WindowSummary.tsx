@@ -16,12 +16,20 @@ function formatTargetAndAverage(run: RunSummary, units: Units): string {
     run.windowSnapshot.metric === 'hr' ? formatAverageHr(run) : formatAveragePace(run, units);
   const hasOneWindow = run.planName === undefined && run.windowChangeCount === 0;
   if (hasOneWindow && average !== MISSING_VALUE) parts.push(`average\u00A0${average}`);
-  if (run.environment === 'indoor') parts.push('Indoor');
   return parts.join(' · ');
 }
 
+function formatNotes({ environment, windowChangeCount }: RunSummary): string {
+  const notes = [];
+  if (environment === 'indoor') notes.push('Indoor run');
+  if (windowChangeCount === 1) notes.push('Window changed once');
+  if (windowChangeCount > 1) notes.push(`Window changed ${windowChangeCount} times`);
+  return notes.join(' · ');
+}
+
 export function WindowSummary({ run, units }: { run: RunSummary; units: Units }): ReactElement {
-  const { secondsInWindow, secondsBelow, secondsAbove, windowChangeCount } = run;
+  const { secondsInWindow, secondsBelow, secondsAbove } = run;
+  const notes = formatNotes(run);
   return (
     <View accessible style={styles.summary}>
       <PercentRing run={run} size="large" />
@@ -34,9 +42,9 @@ export function WindowSummary({ run, units }: { run: RunSummary; units: Units })
         <AppText variant="caption" color="textCaption">
           {formatTargetAndAverage(run, units)}
         </AppText>
-        {windowChangeCount > 0 && (
+        {notes !== '' && (
           <AppText variant="caption" color="textCaption">
-            Window changed {windowChangeCount === 1 ? 'once' : `${windowChangeCount} times`}
+            {notes}
           </AppText>
         )}
         <View style={styles.deviations}>

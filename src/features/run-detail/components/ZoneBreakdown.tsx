@@ -8,7 +8,7 @@ import { SPACING, ZONE_COLORS } from '@/theme';
 
 import type { ZoneTotals } from '../lib/zoneTotals';
 
-const VALUE_WIDTH = 58;
+const VALUE_WIDTH = 66;
 
 interface ZoneBreakdownProps {
   totals: ZoneTotals;

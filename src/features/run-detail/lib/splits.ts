@@ -2,6 +2,8 @@ import type { Samples } from '@/shared/model';
 
 /** The pace of a shorter remainder is mostly position error. */
 const MIN_LAST_SPLIT_DISTANCE_M = 50;
+/** Further than anyone runs in 48 hours. Bounds the work for a corrupt distance. */
+const MAX_TOTAL_DISTANCE_M = 1_000_000;
 
 export interface Split {
   distanceM: number;
@@ -55,7 +57,7 @@ function createSplit(samples: Samples, startS: number, endS: number, distanceM: 
 
 /** Returns one split per `splitDistanceM`, and a shorter last one for the remainder. */
 export function computeSplits(samples: Samples, splitDistanceM: number): Split[] {
-  const totalM = samples.distanceM[samples.distanceM.length - 1] ?? 0;
+  const totalM = Math.min(samples.distanceM.at(-1) ?? 0, MAX_TOTAL_DISTANCE_M);
   const splits = [];
   let startS = 0;
   for (let startM = 0; totalM - startM >= MIN_LAST_SPLIT_DISTANCE_M; startM += splitDistanceM) {

@@ -19,7 +19,10 @@ export function createScale({ min, max }: Domain, start: number, end: number): S
 }
 
 export function findDomain(values: number[]): Domain {
-  return { min: Math.min(...values), max: Math.max(...values) };
+  return {
+    min: values.reduce((min, value) => Math.min(min, value), Infinity),
+    max: values.reduce((max, value) => Math.max(max, value), -Infinity),
+  };
 }
 
 export function padDomain({ min, max }: Domain, padding: number): Domain {
