@@ -32,6 +32,8 @@ export function StepperButton({
   const [releaseCount, setReleaseCount] = useState(0);
 
   function applyStep(): void {
+    // The repeat timer can fire between the render that disables the button and its effects.
+    if (isDisabled) return;
     void selectionAsync();
     onStep();
   }
