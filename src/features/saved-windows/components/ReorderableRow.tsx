@@ -46,6 +46,7 @@ export function ReorderableRow({
   const { rowHeight } = dimensions;
   const colors = useColors();
   const y = useSharedValue(index * rowHeight);
+  const touchStartY = useSharedValue(0);
   const isDragged = useSharedValue(false);
 
   useAnimatedReaction(
@@ -63,13 +64,16 @@ export function ReorderableRow({
   const pan = Gesture.Pan()
     .enabled(!isDisabled)
     .activeOffsetY([-DRAG_THRESHOLD_Y, DRAG_THRESHOLD_Y])
+    .onBegin(({ absoluteY }) => touchStartY.set(absoluteY))
     .onStart(() => {
       if (activeDrag.get()) return;
       const offset = scrollOffset.get();
       isDragged.set(true);
       activeDrag.set({ id, startY: y.get() - offset, translationY: 0, scrollOffset: offset });
     })
-    .onUpdate(({ translationY }) => {
+    .onUpdate(({ absoluteY }) => {
+      // The event's own translation omits the movement before the gesture activated.
+      const translationY = absoluteY - touchStartY.get();
       const drag = activeDrag.get();
       if (drag?.id === id) activeDrag.set({ ...drag, translationY });
     })

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApplyWindow } from '@/features/live-run';
 import { useSettings } from '@/features/settings';
 import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
+import { useFontScale } from '@/shared/charts';
 import { formatWindow } from '@/shared/format';
 import { BackHeader, EmptyState, ItemOptionsDialog, navigateBack, Screen } from '@/shared/ui';
-import { MAX_FONT_SCALE, SPACING, TEXT_STYLES } from '@/theme';
+import { SPACING, TEXT_STYLES } from '@/theme';
 
 import { useSavedWindows } from '../hooks/useSavedWindows';
 import { findSavedWindow } from '../lib/savedWindows';
@@ -16,7 +17,7 @@ import { SavedWindowRow } from './SavedWindowRow';
 
 function getRowHeight(fontScale: number): number {
   const textHeight = TEXT_STYLES.bodyBold.lineHeight + TEXT_STYLES.caption.lineHeight;
-  return Math.round(textHeight * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * SPACING.lg;
+  return Math.round(textHeight * fontScale) + 2 * SPACING.lg;
 }
 
 export function SavedWindowsScreen(): ReactElement {
@@ -25,7 +26,7 @@ export function SavedWindowsScreen(): ReactElement {
   const activeWindow = useSettings((settings) => settings.activeWindow);
   const units = useSettings((settings) => settings.units);
   const isReadOnly = useIsReadOnly();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedWindow = savedWindows.find(({ id }) => id === editedId);
