@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -27,6 +27,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Keeps the title at one height on every tab, with or without a button beside it.
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
+    alignContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },

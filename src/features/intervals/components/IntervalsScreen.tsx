@@ -46,7 +46,7 @@ export function IntervalsScreen(): ReactElement {
           <EmptyState
             icon="timer-outline"
             title="No workouts yet"
-            message="Run hard, recover, repeat. Your watch counts the steps and taps you through each one."
+            message="Run hard, recover, repeat. Your watch taps you through every step."
           />
         }
         ListFooterComponent={TemplateList}

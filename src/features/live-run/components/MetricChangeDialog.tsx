@@ -32,7 +32,7 @@ export function MetricChangeDialog({
   return (
     <Dialog
       title={`Switch this run to ${METRIC_LABELS[window.metric].toLowerCase()}?`}
-      message={`Your watch will start cueing you for ${formatWindow(window, units)}.`}
+      message={`Your target becomes ${formatWindow(window, units)} right away, and the taps follow it.`}
       confirmAction={{ label: 'Switch', onPress: onConfirm }}
       onDismiss={onDismiss}
     />
