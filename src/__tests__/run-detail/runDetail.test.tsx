@@ -177,7 +177,7 @@ describe('the zones', () => {
     await renderRun(NO_ZONES);
 
     await pressButton('Add your age');
-    fireEvent.changeText(screen.getByLabelText('Age'), '40');
+    fireEvent.changeText(screen.getByLabelText('Your age'), '40');
     await pressButton('Save');
 
     expect(screen.getByLabelText('Z5 Maximum, 162–180 bpm, 5:00')).toBeOnTheScreen();
