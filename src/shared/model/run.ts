@@ -57,8 +57,9 @@ function isCount(value: unknown): boolean {
   return typeof value === 'number' && value >= 0 && value % 1 === 0;
 }
 
+/** Repeats `isCount`, because a second call per sample is slow without a JIT. */
 function isCountOrNull(value: unknown): boolean {
-  return value === null || isCount(value);
+  return value === null || (typeof value === 'number' && value >= 0 && value % 1 === 0);
 }
 
 /** Columns of equal length. Index `t` is the unpaused second from `t` to `t + 1`. */
