@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  dragElement,
+  endTouch,
   expect,
   getButton,
   longPressElement,
@@ -10,14 +10,19 @@ import {
   test,
 } from './support';
 
-const SWIPE_LEFT = { dx: -120 };
-
 const getRow = (page: Page, duration: string) => page.getByRole('button', { name: duration });
+
+/** The finger rests before it lifts: after a fling, Chromium sends no click for the next tap. */
+async function swipeRow(page: Page, duration: string) {
+  await startTouch(getRow(page, duration), { dx: -120 });
+  await page.waitForTimeout(300);
+  await endTouch(page);
+}
 
 test('acceptance check 9: a swipe and a confirmation delete a run', async ({ page }) => {
   await openApp(page, '/history', { runCount: 2 });
 
-  await dragElement(getRow(page, '46:12'), SWIPE_LEFT);
+  await swipeRow(page, '46:12');
   await getButton(page, 'Delete run').tap();
   await getButton(page, 'Delete').tap();
 
@@ -38,9 +43,9 @@ test('a long press asks to delete a run', async ({ page }) => {
 
 test('swiping a row closes the one that is open', async ({ page }) => {
   await openApp(page, '/history', { runCount: 2 });
-  await dragElement(getRow(page, '46:12'), SWIPE_LEFT);
+  await swipeRow(page, '46:12');
 
-  await dragElement(getRow(page, '49:30'), SWIPE_LEFT);
+  await swipeRow(page, '49:30');
 
   await expect(getRow(page, '46:12')).toBeInViewport({ ratio: 0.99 });
   await expect(getButton(page, 'Delete run')).toHaveCount(1);
@@ -48,12 +53,21 @@ test('swiping a row closes the one that is open', async ({ page }) => {
 
 test('a tap on a swiped row closes it and does not open the run', async ({ page }) => {
   await openApp(page, '/history', { runCount: 2 });
-  await dragElement(getRow(page, '46:12'), SWIPE_LEFT);
+  await swipeRow(page, '46:12');
   await getButton(page, 'Delete run').tap({ trial: true });
 
   await getRow(page, '46:12').tap({ force: true });
 
   await expect(getButton(page, 'Delete run')).toBeHidden();
+  await expect(page).toHaveURL(/\/history/);
+});
+
+test('a swipe with a mouse does not open the run', async ({ page }) => {
+  await openApp(page, '/history', { runCount: 2 });
+
+  await page.getByText('46:12').dragTo(page.getByText('140–155 bpm'), { steps: 10, force: true });
+  await getButton(page, 'Delete run').click({ trial: true });
+
   await expect(page).toHaveURL(/\/history/);
 });
 
