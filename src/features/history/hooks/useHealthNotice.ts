@@ -4,7 +4,7 @@ import type { ButtonAction, IconName } from '@/shared/ui';
 
 import { useHistory } from './useHistory';
 
-export interface HealthNotice {
+interface HealthNotice {
   icon: IconName;
   title: string;
   message: string;

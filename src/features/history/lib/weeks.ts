@@ -16,7 +16,7 @@ export interface Week {
   secondsMoving: number;
 }
 
-export function getWeekStartMs(timeMs: number): number {
+function getWeekStartMs(timeMs: number): number {
   return startOfISOWeek(timeMs).getTime();
 }
 

@@ -70,7 +70,8 @@ export function ChartSection({ recordingResult: result, units }: ChartSectionPro
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.section}>
       {!result && (
         <ActivityIndicator
-          aria-label="Loading chart"
+          accessible
+          accessibilityLabel="Loading chart"
           color={colors.textCaption}
           style={styles.loading}
         />

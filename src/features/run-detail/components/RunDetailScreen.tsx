@@ -21,7 +21,12 @@ function UnlistedRun(): ReactElement {
 
   if (isSearching) {
     return (
-      <ActivityIndicator aria-label="Loading run" color={colors.textCaption} style={styles.fill} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading run"
+        color={colors.textCaption}
+        style={styles.fill}
+      />
     );
   }
   return (

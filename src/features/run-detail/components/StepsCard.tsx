@@ -17,6 +17,9 @@ import { SPACING, STEP_KIND_COLORS } from '@/theme';
 import { formatAverageHr } from '../lib/formatAverageHr';
 import { TableCard, type TableColumn } from './TableCard';
 
+/** Above this text scale, "10:00" and "100%" do not fit their columns on the narrowest phone. */
+const MAX_CELL_FONT_SCALE = 1.3;
+
 interface CellText {
   value: string;
   caption?: string;
@@ -62,11 +65,16 @@ function formatRowLabel({ step, time, average, inWindow }: StepRow): string {
 function Cell({ value, caption, align }: CellText & { align?: 'right' }): ReactElement {
   return (
     <>
-      <AppText variant="label" align={align}>
+      <AppText variant="label" align={align} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {value}
       </AppText>
       {caption !== undefined && (
-        <AppText variant="caption" color="textCaption" align={align}>
+        <AppText
+          variant="caption"
+          color="textCaption"
+          align={align}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {caption}
         </AppText>
       )}
