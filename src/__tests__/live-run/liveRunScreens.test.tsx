@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SAMPLE_SAVED_WINDOWS } from '../../../dev/synthetic';
+import { holdTrack } from '../support/dragTrack';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { pressButton, selectOption } from '../support/userActions';
 
@@ -163,5 +164,61 @@ describe('a window changed during a run', () => {
     await pressButton('Cancel');
 
     expect(watch.getSettings().activeWindow.metric).toBe('hr');
+  });
+});
+
+describe('the window editor during an interval step', () => {
+  const liveRun = {
+    stepLabel: 'Work 2/4',
+    window: { metric: 'hr', mode: 'range', low: 155, high: 168 },
+  };
+
+  it('shows the window of the step', async () => {
+    await renderDuringRun({ liveRun });
+
+    expect(screen.getByLabelText('Target 155–168 bpm')).toBeOnTheScreen();
+  });
+
+  it('sends an edit of that window', async () => {
+    const { watch } = await renderDuringRun({ liveRun });
+
+    await pressButton('Increase High');
+
+    expect(watch.getSettings().activeWindow).toMatchObject({ low: 155, high: 169 });
+  });
+
+  it('shows an edit before the watch acknowledges it', async () => {
+    const { watchLink } = await renderDuringRun({ liveRun });
+    act(() => watchLink.setConnection('slow'));
+
+    await pressButton('Increase High');
+
+    expect(screen.getByLabelText('Target 155–169 bpm')).toBeOnTheScreen();
+  });
+
+  it('follows the next step after an edit', async () => {
+    const { watch } = await renderDuringRun({ liveRun });
+    await pressButton('Increase High');
+
+    watch.startRun({ stepLabel: 'Cool-down', window: { metric: 'hr', mode: 'max', high: 140 } });
+    await advanceTime();
+
+    expect(screen.getByLabelText('Target Max 140 bpm')).toBeOnTheScreen();
+  });
+
+  it('cancels a drag when the step changes', async () => {
+    const { watch } = await renderDuringRun({ liveRun });
+    await holdTrack({ fromX: 150, toX: 175 });
+
+    watch.startRun({ stepLabel: 'Work 3/4' });
+    await advanceTime();
+
+    expect(screen.getByLabelText('Target 155–168 bpm')).toBeOnTheScreen();
+  });
+
+  it('says that a step has no cues', async () => {
+    await renderDuringRun({ liveRun: { stepLabel: 'Recover 2/4', window: undefined } });
+
+    expect(screen.getByText(/^Recover 2\/4 has no cues/)).toBeOnTheScreen();
   });
 });

@@ -24,6 +24,12 @@ async function saveWindowAs(text) {
   await pressButton('Save');
 }
 
+async function deleteWindow(name) {
+  await pressButton(`Options for ${name}`);
+  await pressButton('Delete');
+  await pressButton('Delete');
+}
+
 describe('Save window', () => {
   it.each([
     ['trims a name', '  Long   run ', 'Long run'],
@@ -111,9 +117,7 @@ describe('Saved windows', () => {
   it('deletes a window after confirmation', async () => {
     const { watch } = await renderSavedWindows();
 
-    await pressButton('Options for Tempo');
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await deleteWindow('Tempo');
 
     expect(listNames(watch)).toEqual(['Easy run', 'Recovery']);
   });
@@ -137,5 +141,23 @@ describe('Saved windows', () => {
     await performAccessibilityAction(screen.getByRole('button', { name: /^Tempo/ }), actionName);
 
     expect(listNames(watch)).toEqual(expected);
+  });
+});
+
+it('restores the last bounds without the name of a deleted window', async () => {
+  const { watch } = await renderApp({ settings: { savedWindows: SAMPLE_SAVED_WINDOWS } });
+  await pressButton(/^Tempo/);
+  await selectOption('Heart rate');
+  await pressButton('See all');
+  await deleteWindow('Tempo');
+  await pressButton('Back');
+
+  await selectOption('Pace');
+
+  expect(watch.getSettings().activeWindow).toEqual({
+    metric: 'pace',
+    mode: 'range',
+    low: 285,
+    high: 300,
   });
 });

@@ -4,7 +4,7 @@ import { describeWindow } from '@/features/target-window/lib/describeWindow';
 import {
   findMoveTarget,
   getDraggedMarkers,
-  getEdgeScroll,
+  getEdgeScrollDistance,
   moveMarkers,
 } from '@/features/target-window/lib/markerDrag';
 import {
@@ -135,7 +135,7 @@ describe('edge scrolling', () => {
     ['stops at the end of the scale', { touchOffset: 40, scrollOffset: 50 }, 3.6],
     ['does not scroll for a marker that the other one blocks', { touchOffset: -90 }, 0],
   ])('%s', (_name, fields, expected) => {
-    expect(getEdgeScroll(createDrag(fields), HR_SCALE, 1000)).toBeCloseTo(expected);
+    expect(getEdgeScrollDistance(createDrag(fields), HR_SCALE, 1000)).toBeCloseTo(expected);
   });
 });
 

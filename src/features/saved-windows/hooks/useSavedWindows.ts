@@ -22,11 +22,11 @@ export function useSavedWindows(): SavedWindowsResult {
 
   /** Also updates the active window's name, except in a run, where that would edit its window. */
   function storeWindows(windows: SavedWindow[]): void {
-    const name = isRunning ? activeWindow.name : findSavedWindow(windows, activeWindow)?.name;
-    const isActiveWindowSaved = findSavedWindow([...savedWindows, ...windows], activeWindow);
+    const previousName = findSavedWindow(savedWindows, activeWindow)?.name;
+    const name = findSavedWindow(windows, activeWindow)?.name;
     updateSettings({
       savedWindows: windows,
-      activeWindow: isActiveWindowSaved ? { ...activeWindow, name } : activeWindow,
+      activeWindow: isRunning || name === previousName ? undefined : { ...activeWindow, name },
     });
   }
 

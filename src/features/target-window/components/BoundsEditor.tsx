@@ -1,8 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSettings } from '@/features/settings';
-import type { TargetWindow } from '@/shared/model';
+import type { TargetWindow, Units } from '@/shared/model';
 import { SPACING } from '@/theme';
 
 import { listBoundControls } from '../lib/boundControls';
@@ -12,13 +11,18 @@ import { WindowReadout } from './WindowReadout';
 
 interface BoundsEditorProps {
   window: TargetWindow;
+  units: Units;
   isDisabled: boolean;
   onChange: (window: TargetWindow) => void;
 }
 
 /** Shows a drag or a held stepper from local state, and calls `onChange` only on release. */
-export function BoundsEditor({ window, isDisabled, onChange }: BoundsEditorProps): ReactElement {
-  const units = useSettings((settings) => settings.units);
+export function BoundsEditor({
+  window,
+  units,
+  isDisabled,
+  onChange,
+}: BoundsEditorProps): ReactElement {
   const [steppedWindow, setSteppedWindow] = useState<TargetWindow | null>(null);
   const [draggedWindow, setDraggedWindow] = useState<TargetWindow | null>(null);
   const trackWindow = steppedWindow ?? window;
@@ -37,8 +41,6 @@ export function BoundsEditor({ window, isDisabled, onChange }: BoundsEditorProps
     <>
       <WindowReadout window={displayedWindow} units={units} />
       <DragTrack
-        // A track cannot animate from one scale to another.
-        key={`${window.metric}-${units}`}
         window={trackWindow}
         units={units}
         isDisabled={isDisabled}

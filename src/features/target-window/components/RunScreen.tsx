@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LiveRunCard, StartControls } from '@/features/live-run';
+import { LiveRunCard, StartControls, useLiveRun } from '@/features/live-run';
 import { SavedWindowChips, SaveWindowButton } from '@/features/saved-windows';
 import { usePreferences } from '@/features/settings';
 import { PairingBanner, SyncBadge, useIsReadOnly } from '@/features/watch-sync';
 import { findWindowError } from '@/shared/model';
-import { Button, Screen, TabHeader } from '@/shared/ui';
+import { Button, Screen, SectionLabel, TabHeader } from '@/shared/ui';
 import { SPACING } from '@/theme';
 
 import { useActiveWindowDraft } from '../hooks/useActiveWindowDraft';
@@ -16,6 +16,8 @@ import { WindowEditor } from './WindowEditor';
 export function RunScreen(): ReactElement {
   const { window, changeWindow, confirmationDialog } = useActiveWindowDraft();
   const lastWindows = usePreferences((preferences) => preferences.lastWindows);
+  const stepLabel = useLiveRun(({ liveRun }) => liveRun?.stepLabel);
+  const hasCues = useLiveRun(({ liveRun }) => liveRun?.window !== undefined);
   const isReadOnly = useIsReadOnly();
   const canUseWindow = !isReadOnly && findWindowError(window) === null;
 
@@ -27,7 +29,16 @@ export function RunScreen(): ReactElement {
     >
       <PairingBanner />
       <LiveRunCard />
+      {stepLabel !== undefined && (
+        <SectionLabel>
+          {hasCues
+            ? `Target for ${stepLabel}`
+            : `${stepLabel} has no cues. Set a target to add them.`}
+        </SectionLabel>
+      )}
       <WindowEditor
+        // A step change cancels a drag, which would otherwise apply to the next step.
+        key={stepLabel}
         window={window}
         lastWindows={lastWindows}
         isDisabled={isReadOnly}

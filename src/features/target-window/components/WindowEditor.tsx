@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getLastWindow } from '@/features/live-run';
+import { useSettings } from '@/features/settings';
 import { METRIC_LABELS, MODE_LABELS } from '@/shared/format';
 import type { TargetWindow } from '@/shared/model';
 import { Card, SegmentedControl } from '@/shared/ui';
@@ -31,6 +32,7 @@ export function WindowEditor({
   isDisabled = false,
   onChange,
 }: WindowEditorProps): ReactElement {
+  const units = useSettings((settings) => settings.units);
   return (
     <>
       <SegmentedControl
@@ -48,7 +50,14 @@ export function WindowEditor({
           isDisabled={isDisabled}
           onChange={(mode) => onChange(getLastWindow(lastWindows, { metric: window.metric, mode }))}
         />
-        <BoundsEditor window={window} isDisabled={isDisabled} onChange={onChange} />
+        <BoundsEditor
+          // Neither the track nor a drag in progress carries over to another scale.
+          key={`${window.metric}-${units}`}
+          window={window}
+          units={units}
+          isDisabled={isDisabled}
+          onChange={onChange}
+        />
       </Card>
     </>
   );

@@ -15,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import {
   findMoveTarget,
   getDraggedMarkers,
-  getEdgeScroll,
+  getEdgeScrollDistance,
   type MarkerDrag,
 } from '../lib/markerDrag';
 import type { Markers, TrackScale } from '../lib/trackScale';
@@ -56,7 +56,7 @@ function useEdgeScroll(
       'worklet';
       const drag = activeDrag.get();
       if (!drag) return;
-      const distance = getEdgeScroll(drag, scale, timeSincePreviousFrame ?? 0);
+      const distance = getEdgeScrollDistance(drag, scale, timeSincePreviousFrame ?? 0);
       if (distance !== 0) activeDrag.set({ ...drag, scrollOffset: drag.scrollOffset + distance });
     },
     [activeDrag, scale]

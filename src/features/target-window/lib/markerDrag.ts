@@ -9,7 +9,7 @@ const OVERLAP_FRACTION = 0.07;
 const MAX_OVERSHOOT_FRACTION = 0.1;
 const MAX_SCROLL_SPANS_PER_S = 0.7;
 
-export type MoveTarget = 'left' | 'right' | 'both';
+type MoveTarget = 'left' | 'right' | 'both';
 
 /** A drag in progress. Both offsets are in positions. */
 export interface MarkerDrag {
@@ -98,7 +98,11 @@ export function getDraggedMarkers(drag: MarkerDrag, scale: TrackScale): Markers 
 }
 
 /** Returns the positions to scroll in `elapsedMs`: 0 unless a marker is held at an edge. */
-export function getEdgeScroll(drag: MarkerDrag, scale: TrackScale, elapsedMs: number): number {
+export function getEdgeScrollDistance(
+  drag: MarkerDrag,
+  scale: TrackScale,
+  elapsedMs: number
+): number {
   'worklet';
   const { target, startMarkers, startViewport } = drag;
   const visibleOffset = getVisibleOffset(drag);
