@@ -52,3 +52,11 @@ test.describe(() => {
     await expect(page.getByText(/Invalid URL parameter.*runCount/)).toBeVisible();
   });
 });
+
+test('the panel says how to start a simulator that does not answer', async ({ page }) => {
+  await page.routeWebSocket(/:8090/, (socket) => socket.close());
+
+  await openApp(page, '/', { watchApp: 'simulator' });
+
+  await expect(page.getByText('No simulator. Run npm run dev:watch, then reload.')).toBeVisible();
+});

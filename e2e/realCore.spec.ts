@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildSimulator, isSwiftInstalled } from '../dev/simulator-bridge/simulatorProcess';
 import { startBridge } from '../dev/simulator-bridge/startBridge';
-import { dragElement, expect, getButton, openApp, test } from './support';
+import { dragElement, expect, getButton, openApp, tapControls, test } from './support';
 
 const BUILD_TIMEOUT_MS = 600_000;
 
@@ -20,6 +20,17 @@ async function endAndOpenRun(page: Page) {
   await getButton(page, 'End').click();
   await page.getByRole('tab', { name: 'History' }).tap();
   await getButton(page, /% in window/).tap();
+}
+
+async function startSampleWorkout(page: Page) {
+  await page.getByRole('tab', { name: 'Intervals' }).tap();
+  await tapControls(page, /^Threshold repeats/, 'Start on Watch', 'Back');
+  await page.getByRole('tab', { name: 'Run' }).tap();
+}
+
+async function advanceToStep(page: Page, stepLabel: string) {
+  await getButton(page, 'Next step').click();
+  await page.getByRole('heading', { name: stepLabel }).waitFor();
 }
 
 test.skip(!process.env.CI && !isSwiftInstalled(), 'Swift is not installed');
@@ -98,4 +109,23 @@ test('a window changed on the phone reaches the run', async ({ page }) => {
   await endAndOpenRun(page);
 
   await expect(page.getByText('Window changed once')).toBeVisible();
+});
+
+test('"Next step" shows the window of that step on the Run screen', async ({ page }) => {
+  await startSampleWorkout(page);
+
+  await getButton(page, 'Next step').click();
+
+  await expect(page.getByLabel('Target 155–168 bpm')).toBeVisible();
+});
+
+test('a step edited on the phone keeps its window in the next repeat', async ({ page }) => {
+  await startSampleWorkout(page);
+  await advanceToStep(page, 'Work 1/3');
+
+  await tapControls(page, 'Increase High');
+  await advanceToStep(page, 'Recover 1/3');
+  await advanceToStep(page, 'Work 2/3');
+
+  await expect(page.getByLabel('Target 155–169 bpm')).toBeVisible();
 });

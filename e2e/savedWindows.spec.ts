@@ -1,9 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { dragElement, endTouch, expect, openApp, startTouch, test } from './support';
-import { fillSettingsList } from './support/fillSettingsList';
+import {
+  dragElement,
+  endTouch,
+  expect,
+  fillSettingsList,
+  getButton,
+  openApp,
+  startTouch,
+  tapControls,
+  test,
+} from './support';
 
-const ROW_HEIGHT = 71;
+const ROW_HEIGHT = 72;
 
 function listNamesOnWatch(page: Page) {
   return page.evaluate(() => fakes.watch.getSettings()?.savedWindows.map(({ name }) => name));
@@ -32,4 +41,13 @@ test('a row held at the bottom scrolls to the end of 200 windows', async ({ page
   await endTouch(page);
 
   await expect.poll(async () => (await listNamesOnWatch(page))?.indexOf('Easy run')).toBe(199);
+});
+
+test('a double tap on Delete does not confirm the deletion', async ({ page }) => {
+  await tapControls(page, 'Options for Tempo');
+  const { width, height } = (await getButton(page, 'Delete').boundingBox())!;
+
+  await getButton(page, 'Delete').dblclick({ position: { x: width - 20, y: height - 4 } });
+
+  await expect(page.getByText('Tempo', { exact: true })).toBeVisible();
 });

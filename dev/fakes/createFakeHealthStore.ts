@@ -1,6 +1,6 @@
 import type { HealthStore, PermissionStatus, Workout } from '@/services';
 
-export interface FakeHealthStoreOptions {
+interface FakeHealthStoreOptions {
   workouts?: Workout[];
   permission?: PermissionStatus;
   /** The runner's answer to the system prompt. */

@@ -18,7 +18,7 @@ interface Fakes {
 export type FakeServices = Omit<Services, keyof Fakes> & Fakes & { watch: FakeWatch };
 
 /** A fake that is passed in is used as it is. The other options configure the default fakes. */
-export interface FakeServicesOptions extends Partial<Fakes>, StoredState {
+interface FakeServicesOptions extends Partial<Fakes>, StoredState {
   connection?: Connection;
   /** The health store holds these, and the workout of each stored run. */
   workouts?: Workout[];

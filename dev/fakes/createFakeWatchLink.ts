@@ -7,7 +7,7 @@ const SLOW_LATENCY_MS = 3000;
 export type Connection = 'reachable' | 'slow' | 'unreachable' | Exclude<PairingStatus, 'paired'>;
 
 /** The watch's end of the link: the fake watch or the simulator. */
-export interface WatchEndpoint {
+interface WatchEndpoint {
   receiveMessage(message: OutgoingMessage): void;
   launchApp?(options: { isIndoor: boolean }): void;
   setReachable?(isReachable: boolean): void;

@@ -30,7 +30,7 @@ function addCue(cues: SimulatedWatchState['cues'], cue: Cue): SimulatedWatchStat
   return [{ cue, count: 1 }, ...cues];
 }
 
-/** Replaces the fake watch with the simulator behind the bridge, worn by a synthetic runner. */
+/** Replaces the fake watch with the simulator behind the bridge, fed synthetic sensor data. */
 export function connectSimulator(
   port: number,
   { watchLink, healthStore }: FakeServices

@@ -13,7 +13,7 @@ export interface SensorOptions {
   signalGaps?: { startS: number; endS: number }[];
 }
 
-/** Returns a function that gives each second's speed error: noise, and now and then a drift. */
+/** Returns a function that gives each second's speed error: noise, plus an occasional drift. */
 function createSpeedError(random: Random): () => number {
   let noiseMps = 0;
   let driftMps = 0;

@@ -1,6 +1,4 @@
-import { defineScreenshot, endTouch, startTouch } from '../support';
-import { fillSettingsList } from '../support/fillSettingsList';
-import { tapControls } from '../support/tapControls';
+import { defineScreenshot, endTouch, fillSettingsList, startTouch, tapControls } from '../support';
 
 const TEMPLATE_ROUTE = '/interval-plans/new?templateId=four-by-four';
 

@@ -1,6 +1,11 @@
-import { defineScreenshot, dragElement, endTouch, startTouch } from '../support';
-import { fillSettingsList } from '../support/fillSettingsList';
-import { tapControls } from '../support/tapControls';
+import {
+  defineScreenshot,
+  dragElement,
+  endTouch,
+  fillSettingsList,
+  startTouch,
+  tapControls,
+} from '../support';
 
 const LIVE_TOTALS = { durationS: 768, distanceM: 2310, secondsInWindow: 699, secondsMoving: 768 };
 
@@ -63,6 +68,14 @@ for (const [name, liveRun] of [
   ['in-range', { cueState: 'inRange', statusLabel: 'In range' }],
   ['ease-off', { cueState: 'tooHigh', statusLabel: 'Ease off', displayedValue: 163 }],
   ['no-signal', { cueState: undefined, statusLabel: 'No heart rate', displayedValue: undefined }],
+  [
+    'interval-step',
+    { stepLabel: 'Work 2/4', window: { metric: 'hr', mode: 'range', low: 155, high: 168 } },
+  ],
+  [
+    'step-without-cues',
+    { stepLabel: 'Recover 2/4', statusLabel: 'No cues', window: undefined, cueState: undefined },
+  ],
 ] as const) {
   defineScreenshot(`run-live-${name}`, {
     prepare: (page) =>

@@ -1,5 +1,4 @@
-import { defineScreenshot, startTouch } from '../support';
-import { tapControls } from '../support/tapControls';
+import { defineScreenshot, startTouch, tapControls } from '../support';
 
 const route = '/saved-windows';
 

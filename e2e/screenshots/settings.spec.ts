@@ -1,5 +1,4 @@
-import { defineScreenshot } from '../support';
-import { tapControls } from '../support/tapControls';
+import { defineScreenshot, tapControls } from '../support';
 
 const route = '/settings';
 

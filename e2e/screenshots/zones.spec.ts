@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScreenshot } from '../support';
-import { tapControls } from '../support/tapControls';
+import { defineScreenshot, tapControls } from '../support';
 
 const route = '/zones';
 

@@ -8,6 +8,9 @@ import { useServices } from '@/services/useServices';
 
 import { AppBannerLayout } from './AppBannerLayout';
 
+/** By default, iOS 26 goes back on any rightward drag, which competes with the track and charts. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactElement {
   const { notifier } = useServices();
   const colorScheme = useColorScheme();
@@ -19,7 +22,7 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={colorScheme === 'dark' ? DarkTheme : DefaultTheme}>
       <StatusBar style="auto" />
       <AppBannerLayout>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" />
           </Stack.Protected>

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { createFakeNotifier, createFakeStorage } from '../../../dev/fakes';
 import { createRunSummary } from '../../../dev/synthetic';
@@ -103,4 +104,10 @@ it('opens the run of the notification that launched the app', async () => {
   await renderApp({ notifier, cachedSummaries });
 
   expect(screen.getByText('40:12 in window')).toBeOnTheScreen();
+});
+
+it('limits the back swipe to the edge of the screen', async () => {
+  await renderApp({ route: '/interval-plans/new' });
+
+  expect(screen.UNSAFE_getByType(ScreenStackItem).props.fullScreenSwipeEnabled).toBe(false);
 });

@@ -118,3 +118,12 @@ it('asks before Back discards typed text', async () => {
 
   expect(screen.getByText('Your edits to this step haven’t been saved.')).toBeOnTheScreen();
 });
+
+it('explains an invalid duration when the keyboard closes', async () => {
+  await openStep(/^Work/);
+  enterText('Duration', '2 s');
+
+  fireEvent(screen.getByLabelText('Duration'), 'endEditing');
+
+  expect(screen.getByText('Enter 5 s to 6 h.')).toBeOnTheScreen();
+});

@@ -1,18 +1,15 @@
 function padToTwoDigits(value: number): string {
-  'worklet';
   return String(value).padStart(2, '0');
 }
 
 /** Formats as m:ss, with any number of minutes. Rounds before splitting: 299.6 is "5:00". */
 export function formatMinutesAndSeconds(durationS: number): string {
-  'worklet';
   const totalSeconds = Math.round(durationS);
   return `${Math.floor(totalSeconds / 60)}:${padToTwoDigits(totalSeconds % 60)}`;
 }
 
 /** Formats as m:ss, or as h:mm:ss from one hour. */
 export function formatDuration(durationS: number): string {
-  'worklet';
   const totalSeconds = Math.round(durationS);
   const hours = Math.floor(totalSeconds / 3600);
   const minutesAndSeconds = formatMinutesAndSeconds(totalSeconds % 3600);

@@ -9,7 +9,6 @@ export function formatMetricUnit(metric: Metric, units: Units): string {
 
 /** Formats a `value` in bpm or s/km, without the unit. */
 export function formatMetricValue(value: number, metric: Metric, units: Units): string {
-  'worklet';
   return metric === 'hr' ? String(Math.round(value)) : formatPace(value, units);
 }
 

@@ -3,6 +3,9 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_STYLES, useColors, type ColorName, type TextVariant } from '@/theme';
 
+/** As in iOS's own text styles, large text grows less than body text. */
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = { hero: 1, title: 1.15 };
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -19,7 +22,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'hero' ? 1 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },

@@ -26,13 +26,7 @@ export function BackHeader({ title, trailing }: BackHeaderProps): ReactElement {
           onPress={navigateBack}
         />
       </View>
-      <AppText
-        role="heading"
-        variant="heading"
-        align="center"
-        numberOfLines={2}
-        style={styles.title}
-      >
+      <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </AppText>
       <View style={styles.trailing}>{trailing}</View>

@@ -7,9 +7,9 @@ import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const VARIANT_COLORS = {
-  success: { text: 'inRangeText', background: 'inRangeBackground' },
   warning: { text: 'warningText', background: 'warningBackground' },
   error: { text: 'errorText', background: 'errorBackground' },
 } as const;
@@ -25,6 +25,7 @@ export interface BannerProps {
 export function Banner({ variant, icon, title, message, action }: BannerProps): ReactElement {
   const colors = useColors();
   const { text, background } = VARIANT_COLORS[variant];
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={text} size={24} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, useColors } from '@/theme';
@@ -29,18 +29,32 @@ export function Dialog({
   onDismiss,
 }: DialogProps): ReactElement {
   const colors = useColors();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** Keeps the field and the buttons visible when the keyboard leaves too little room. */
+  function scrollToButtons(): void {
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function dismissUnlessBusy(): void {
+    if (!confirmAction?.isBusy) onDismiss();
+  }
+
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+    <Modal transparent animationType="fade" onRequestClose={dismissUnlessBusy}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={scrollToButtons}
+          onContentSizeChange={scrollToButtons}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Card onAccessibilityEscape={onDismiss} style={styles.card}>
+          <Card onAccessibilityEscape={dismissUnlessBusy} style={styles.card}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

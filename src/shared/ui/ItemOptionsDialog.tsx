@@ -1,4 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -35,18 +38,23 @@ export function ItemOptionsDialog({
     case 'options':
       return (
         <Dialog title={name} onDismiss={onClose}>
-          <Button
-            label="Rename"
-            variant="secondary"
-            icon="pencil-outline"
-            onPress={() => setPage('rename')}
-          />
-          <Button
-            label="Delete"
-            variant="secondaryDestructive"
-            icon="trash-can-outline"
-            onPress={() => setPage('delete')}
-          />
+          {/* Delete is opposite its confirm button, so that a double tap cannot press both. */}
+          <View style={styles.options}>
+            <Button
+              label="Delete"
+              variant="secondaryDestructive"
+              icon="trash-can-outline"
+              onPress={() => setPage('delete')}
+              style={styles.option}
+            />
+            <Button
+              label="Rename"
+              variant="secondary"
+              icon="pencil-outline"
+              onPress={() => setPage('rename')}
+              style={styles.option}
+            />
+          </View>
         </Dialog>
       );
     case 'rename':
@@ -66,3 +74,8 @@ export function ItemOptionsDialog({
       );
   }
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: SPACING.sm },
+  option: { flex: 1 },
+});

@@ -16,7 +16,6 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
-  isDisabled?: boolean;
 }
 
 export function ListRow({
@@ -26,7 +25,6 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  isDisabled,
 }: ListRowProps): ReactElement {
   const content = (
     <>
@@ -45,7 +43,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
       <Icon name="chevron-right" color="textCaption" />
     </Touchable>

@@ -2,11 +2,13 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, useColors } from '@/theme';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -34,6 +36,8 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const hasTwoRows = useHasLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  const widthStyle = hasTwoRows ? styles.halfWidth : styles.equalWidth;
 
   function selectValue(selectedValue: Value): void {
     if (selectedValue === value) return;
@@ -45,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.control, { backgroundColor: colors.fill }]}
+      style={[styles.control, hasTwoRows && styles.wrapped, { backgroundColor: colors.fill }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -57,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, !isCompact && styles.equalWidth]}
+            style={[styles.segment, !isCompact && widthStyle]}
           >
             <View
               style={[
@@ -68,12 +72,7 @@ export function SegmentedControl<Value extends string | number>({
               ]}
             >
               {option.icon && <Icon name={option.icon} color={color} size={18} />}
-              <AppText
-                variant={option.icon ? 'axis' : 'label'}
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <AppText variant={option.icon ? 'axis' : 'label'} color={color} align="center">
                 {option.label}
               </AppText>
             </View>
@@ -86,8 +85,10 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: RADIUS.md },
+  wrapped: { flexWrap: 'wrap' },
   segment: { padding: 3 },
   equalWidth: { flex: 1 },
+  halfWidth: { width: '50%' },
   highlight: {
     flexGrow: 1,
     alignItems: 'center',

@@ -13,6 +13,8 @@ const REPEAT_INTERVAL_MS = 90;
 interface StepperButtonProps {
   icon: 'minus' | 'plus';
   label: string;
+  /** The current value, which VoiceOver reads with the label. */
+  valueText: string;
   isDisabled?: boolean;
   /** Called once for a tap, and repeatedly while the button is held. */
   onStep: () => void;
@@ -23,6 +25,7 @@ interface StepperButtonProps {
 export function StepperButton({
   icon,
   label,
+  valueText,
   isDisabled = false,
   onStep,
   onRelease,
@@ -62,6 +65,7 @@ export function StepperButton({
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={valueText}
       disabled={isDisabled}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => {

@@ -26,10 +26,10 @@ export function SwitchRow({
       title={title}
       subtitle={subtitle}
       trailing={
-        // On iOS, Switch aligns itself to the top of its parent.
+        // On iOS, Switch aligns itself to the top of its parent, and ignores `aria-label`.
         <View>
           <Switch
-            aria-label={title}
+            accessibilityLabel={title}
             value={isOn}
             disabled={isDisabled}
             trackColor={{ true: colors.inRangeMark, false: colors.fill }}

@@ -12,6 +12,7 @@ export * from './FieldError';
 export * from './Icon';
 export * from './IconButton';
 export * from './ItemOptionsDialog';
+export * from './ListCard';
 export * from './ListRow';
 export * from './NameDialog';
 export * from './navigateBack';

@@ -1,7 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Divider } from '@/shared/ui';
+import { AppText, ListCard } from '@/shared/ui';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
 import type { CueDescription } from '../lib/cueDescriptions';
@@ -25,31 +25,28 @@ interface CueListProps {
 
 export function CueList({ cues, hasMeanings = false }: CueListProps): ReactElement {
   return (
-    <Card hasPadding={false}>
-      {cues.map((cue, index) => (
-        <Fragment key={cue.word}>
-          {index > 0 && <Divider />}
-          <View accessible style={styles.cue}>
-            <View style={styles.row}>
-              <View style={styles.text}>
-                <AppText variant="bodyBold" color={cue.textColor}>
-                  {cue.word}
-                </AppText>
-                <AppText variant="caption" color="textSecondary">
-                  {cue.feel}
-                </AppText>
-              </View>
-              <TapRhythm cue={cue} />
-            </View>
-            {hasMeanings && (
-              <AppText variant="caption" color="textCaption" style={styles.meaning}>
-                {cue.meaning}
+    <ListCard>
+      {cues.map((cue) => (
+        <View key={cue.word} accessible style={styles.cue}>
+          <View style={styles.row}>
+            <View style={styles.text}>
+              <AppText variant="bodyBold" color={cue.textColor}>
+                {cue.word}
               </AppText>
-            )}
+              <AppText variant="caption" color="textSecondary">
+                {cue.tapPattern}
+              </AppText>
+            </View>
+            <TapRhythm cue={cue} />
           </View>
-        </Fragment>
+          {hasMeanings && (
+            <AppText variant="caption" color="textCaption" style={styles.meaning}>
+              {cue.meaning}
+            </AppText>
+          )}
+        </View>
       ))}
-    </Card>
+    </ListCard>
   );
 }
 

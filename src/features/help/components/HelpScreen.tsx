@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { BackHeader, Card, Divider, Icon, ListRow, Screen, SectionLabel } from '@/shared/ui';
+import { BackHeader, Icon, ListCard, ListRow, Screen, SectionLabel } from '@/shared/ui';
 
 import { STEP_CHANGE_CUE, WINDOW_CUES } from '../lib/cueDescriptions';
 import { HELP_SECTIONS } from '../lib/helpSections';
@@ -15,19 +15,17 @@ export function HelpScreen(): ReactElement {
       {HELP_SECTIONS.map(({ title, tips }) => (
         <Fragment key={title}>
           <SectionLabel>{title}</SectionLabel>
-          <Card hasPadding={false}>
-            {tips.map((tip, index) => (
-              <Fragment key={tip.title}>
-                {index > 0 && <Divider />}
-                <ListRow
-                  title={tip.title}
-                  titleVariant="bodyBold"
-                  subtitle={tip.text}
-                  leading={<Icon name={tip.icon} color="primary" size={24} />}
-                />
-              </Fragment>
+          <ListCard>
+            {tips.map((tip) => (
+              <ListRow
+                key={tip.title}
+                title={tip.title}
+                titleVariant="bodyBold"
+                subtitle={tip.text}
+                leading={<Icon name={tip.icon} color="primary" size={24} />}
+              />
             ))}
-          </Card>
+          </ListCard>
         </Fragment>
       ))}
     </Screen>

@@ -2,7 +2,7 @@ import type { ColorName } from '@/theme';
 
 export interface CueDescription {
   word: string;
-  feel: string;
+  tapPattern: string;
   meaning: string;
   /** Drawn from left to right: a "|" is a tap, and a space is a pause. */
   rhythm: string;
@@ -13,7 +13,7 @@ export interface CueDescription {
 export const WINDOW_CUES: CueDescription[] = [
   {
     word: 'Speed up',
-    feel: 'Fast taps',
+    tapPattern: 'Fast taps',
     meaning: 'Your effort is too easy. Three quick taps repeat until you’re back in your window.',
     rhythm: '|||  |||  |||',
     textColor: 'tooLowText',
@@ -21,7 +21,7 @@ export const WINDOW_CUES: CueDescription[] = [
   },
   {
     word: 'Ease off',
-    feel: 'Slow taps',
+    tapPattern: 'Slow taps',
     meaning: 'Your effort is too hard. Two slow taps repeat until you’re back in your window.',
     rhythm: '|   |        |   |',
     textColor: 'tooHighText',
@@ -29,7 +29,7 @@ export const WINDOW_CUES: CueDescription[] = [
   },
   {
     word: 'In range',
-    feel: 'One tap',
+    tapPattern: 'One tap',
     meaning: 'You’re back. Your watch stays quiet for as long as you hold it there.',
     rhythm: '|',
     textColor: 'inRangeText',
@@ -39,7 +39,7 @@ export const WINDOW_CUES: CueDescription[] = [
 
 export const STEP_CHANGE_CUE: CueDescription = {
   word: 'Next step',
-  feel: 'Two double taps',
+  tapPattern: 'Two double taps',
   meaning: 'Your interval workout has moved on to its next step.',
   rhythm: '||    ||',
   textColor: 'textPrimary',

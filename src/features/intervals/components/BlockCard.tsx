@@ -6,14 +6,14 @@ import type { IntervalBlock } from '@/shared/model';
 import { Button, Card, Divider, ListRow } from '@/shared/ui';
 
 import { updateBlock } from '../lib/planEdits';
-import { ArrangeButtons } from './ArrangeButtons';
+import { ReorderButtons } from './ReorderButtons';
 import { RepeatStepper } from './RepeatStepper';
 import { StepRow } from './StepRow';
 
 interface BlockCardProps {
   blocks: IntervalBlock[];
   blockIndex: number;
-  isArranging: boolean;
+  isReordering: boolean;
   onChange: (blocks: IntervalBlock[]) => void;
   /** A `stepIndex` past the last step adds one. */
   onEditStep: (stepIndex: number) => void;
@@ -23,27 +23,27 @@ interface BlockCardProps {
 export function BlockCard({
   blocks,
   blockIndex,
-  isArranging,
+  isReordering,
   onChange,
   onEditStep,
 }: BlockCardProps): ReactElement {
   const { repeatCount, steps } = blocks[blockIndex];
   const isReadOnly = useIsReadOnly();
-  const canEditSteps = !isReadOnly && !isArranging;
+  const canEditSteps = !isReadOnly && !isReordering;
 
   function changeBlock(changes: Partial<IntervalBlock>): void {
     onChange(updateBlock(blocks, blockIndex, changes));
   }
 
   function renderBlockButtons(label: string): ReactElement {
-    return <ArrangeButtons label={label} items={blocks} index={blockIndex} onChange={onChange} />;
+    return <ReorderButtons label={label} items={blocks} index={blockIndex} onChange={onChange} />;
   }
 
   function renderStep(stepIndex: number, buttons: ReactElement): ReactElement {
     return (
       <StepRow
         step={steps[stepIndex]}
-        buttons={isArranging && buttons}
+        buttons={isReordering && buttons}
         onPress={canEditSteps ? () => onEditStep(stepIndex) : undefined}
       />
     );
@@ -64,20 +64,20 @@ export function BlockCard({
   return (
     <Card hasPadding={false}>
       <ListRow
-        title={isArranging ? `Repeat ${repeatCount}×` : 'Repeat'}
+        title={isReordering ? `Repeat ${repeatCount}×` : 'Repeat'}
         titleVariant="bodyBold"
-        trailing={isArranging ? renderBlockButtons('Repeat') : stepper}
+        trailing={isReordering ? renderBlockButtons('Repeat') : stepper}
       />
       {steps.map((step, stepIndex) => (
         <Fragment key={stepIndex}>
           <Divider />
           {renderStep(
             stepIndex,
-            <ArrangeButtons
+            <ReorderButtons
               label={STEP_KIND_LABELS[step.kind]}
               items={steps}
               index={stepIndex}
-              onChange={(arrangedSteps) => changeBlock({ steps: arrangedSteps })}
+              onChange={(reorderedSteps) => changeBlock({ steps: reorderedSteps })}
             />
           )}
         </Fragment>

@@ -24,18 +24,18 @@ export function BlockListEditor({
 }: BlockListEditorProps): ReactElement {
   const zoneBounds = useTargetZoneBounds();
   const isReadOnly = useIsReadOnly();
-  const [isArranging, setIsArranging] = useState(false);
-  const canArrange = blocks.length > 0 && !isReadOnly;
-  if (isArranging && !canArrange) setIsArranging(false);
+  const [isReordering, setIsReordering] = useState(false);
+  const canReorder = blocks.length > 0 && !isReadOnly;
+  if (isReordering && !canReorder) setIsReordering(false);
 
   return (
     <>
-      {canArrange && (
+      {canReorder && (
         <SectionHeader
           title="Steps"
           action={{
-            label: isArranging ? 'Done' : 'Reorder',
-            onPress: () => setIsArranging(!isArranging),
+            label: isReordering ? 'Done' : 'Reorder',
+            onPress: () => setIsReordering(!isReordering),
           }}
         />
       )}
@@ -44,7 +44,7 @@ export function BlockListEditor({
           key={blockIndex}
           blocks={blocks}
           blockIndex={blockIndex}
-          isArranging={isArranging}
+          isReordering={isReordering}
           onChange={onChange}
           onEditStep={(stepIndex) => onEditStep({ blockIndex, stepIndex })}
         />

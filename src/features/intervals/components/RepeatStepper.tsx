@@ -20,6 +20,7 @@ export function RepeatStepper({
       <StepperButton
         icon="minus"
         label="Fewer repeats"
+        valueText={String(repeatCount)}
         isDisabled={isDisabled || repeatCount <= REPEAT_COUNT_LIMITS.min}
         onStep={() => onChange(repeatCount - 1)}
       />
@@ -29,6 +30,7 @@ export function RepeatStepper({
       <StepperButton
         icon="plus"
         label="More repeats"
+        valueText={String(repeatCount)}
         isDisabled={isDisabled || repeatCount >= REPEAT_COUNT_LIMITS.max}
         onStep={() => onChange(repeatCount + 1)}
       />

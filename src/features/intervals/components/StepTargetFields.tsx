@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { replaceLastWindow } from '@/features/live-run';
 import { WindowEditor } from '@/features/target-window';
 import { findWindowError, type TargetWindow } from '@/shared/model';
-import { Card, SwitchRow } from '@/shared/ui';
+import { ListCard, SwitchRow } from '@/shared/ui';
 
 import type { StepForm } from '../lib/stepForm';
 
@@ -22,14 +22,14 @@ export function StepTargetFields({ form, onChange }: StepTargetFieldsProps): Rea
 
   return (
     <>
-      <Card hasPadding={false}>
+      <ListCard>
         <SwitchRow
           title="Cues"
           subtitle={form.hasCues ? 'Taps keep you on target' : 'No taps during this step'}
           isOn={form.hasCues}
           onChange={(hasCues) => onChange({ hasCues })}
         />
-      </Card>
+      </ListCard>
       {form.hasCues && (
         <WindowEditor window={form.window} lastWindows={lastWindows} onChange={changeWindow} />
       )}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/settings';
 import { ZONE_COUNT } from '@/shared/model';
-import { Card, Divider, Icon, ListRow, SectionLabel } from '@/shared/ui';
+import { Icon, ListCard, ListRow, SectionLabel } from '@/shared/ui';
 import { SPACING } from '@/theme';
 
 import { useTargetZoneBounds } from '../hooks/useTargetZoneBounds';
@@ -18,33 +18,31 @@ export function TemplateList(): ReactElement {
   return (
     <View style={styles.list}>
       <SectionLabel>Start from a template</SectionLabel>
-      <Card hasPadding={false}>
-        {PLAN_TEMPLATES.map((template, index) => (
-          <Fragment key={template.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={template.name}
-              titleVariant="bodyBold"
-              subtitle={template.purpose}
-              trailing={
-                <View style={styles.profile}>
-                  <PlanProfile blocks={template.createBlocks(zoneBounds)} height={28} />
-                </View>
-              }
-              onPress={() => router.navigate(`/interval-plans/new?templateId=${template.id}`)}
-            />
-          </Fragment>
+      <ListCard>
+        {PLAN_TEMPLATES.map((template) => (
+          <ListRow
+            key={template.id}
+            title={template.name}
+            titleVariant="bodyBold"
+            subtitle={template.purpose}
+            trailing={
+              <View style={styles.profile}>
+                <PlanProfile blocks={template.createBlocks(zoneBounds)} height={28} />
+              </View>
+            }
+            onPress={() => router.navigate(`/interval-plans/new?templateId=${template.id}`)}
+          />
         ))}
-      </Card>
+      </ListCard>
       {!hasOwnZones && (
-        <Card hasPadding={false}>
+        <ListCard>
           <ListRow
             title="Add your age to fit the targets"
             subtitle={`They assume a maximum of ${zoneBounds[ZONE_COUNT]} bpm.`}
             leading={<Icon name="heart-pulse" color="primary" size={24} />}
             onPress={() => router.navigate('/zones')}
           />
-        </Card>
+        </ListCard>
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import type {
 
 export const DEFAULT_PLAN_NAME = 'My workout';
 
-export interface PlanTemplate {
+interface PlanTemplate {
   id: string;
   name: string;
   purpose: string;

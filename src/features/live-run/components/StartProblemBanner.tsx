@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, useAnnouncement } from '@/shared/ui';
+import { Banner } from '@/shared/ui';
 
 const BANNERS = {
   indoorPaceWindow: {
@@ -33,6 +33,5 @@ const BANNERS = {
 export type StartProblem = keyof typeof BANNERS;
 
 export function StartProblemBanner({ problem }: { problem: StartProblem }): ReactElement {
-  useAnnouncement(BANNERS[problem].title);
   return <Banner variant="warning" {...BANNERS[problem]} />;
 }

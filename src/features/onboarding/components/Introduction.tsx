@@ -4,7 +4,7 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/shared/ui';
 import { SPACING } from '@/theme';
 
-/** On a shorter screen, the logo would push the watch's status below the fold. */
+/** On a shorter screen, the logo would push the cues out of the viewport. */
 const MIN_HEIGHT_FOR_LOGO = 700;
 
 export function Introduction(): ReactElement {

@@ -5,7 +5,7 @@ import { CueList, WINDOW_CUES } from '@/features/help';
 import { useHistory } from '@/features/history';
 import { usePreferences, WarmUpSetting } from '@/features/settings';
 import { PairingBanner, useWatchSync } from '@/features/watch-sync';
-import { AppText, Banner, Button, Card, FieldError, Screen } from '@/shared/ui';
+import { AppText, Banner, Button, FieldError, ListCard, Screen } from '@/shared/ui';
 import { SPACING } from '@/theme';
 
 import { Introduction } from './Introduction';
@@ -65,7 +65,6 @@ export function OnboardingScreen(): ReactElement {
     <Screen footer={footer}>
       <View style={styles.content}>
         <Introduction />
-        <CueList cues={WINDOW_CUES} />
         {permissionStatus === 'denied' && (
           <Banner
             variant="warning"
@@ -75,10 +74,11 @@ export function OnboardingScreen(): ReactElement {
           />
         )}
         <PairingBanner />
+        <CueList cues={WINDOW_CUES} />
         {hasWatch && (
-          <Card hasPadding={false}>
+          <ListCard>
             <WarmUpSetting />
-          </Card>
+          </ListCard>
         )}
       </View>
     </Screen>

@@ -16,23 +16,24 @@ import { useRenderedRange } from '../hooks/useRenderedRange';
 import { getDropIndex, moveId, type RowDrag } from '../lib/rowDrag';
 import { ReorderableRow } from './ReorderableRow';
 
+const MIN_ROW_HEIGHT = 72;
+
 interface ReorderableListProps<Item> {
   items: Item[];
-  rowHeight: number;
   isDisabled: boolean;
   renderItem: (item: Item, index: number) => ReactNode;
   onMove: (id: string, toIndex: number) => void;
 }
 
-/** A scrolling card of equally tall rows, each with a drag handle. */
+/** A scrolling card of rows with drag handles. Every row is as tall as the tallest one. */
 export function ReorderableList<Item extends { id: string }>({
   items,
-  rowHeight,
   isDisabled,
   renderItem,
   onMove,
 }: ReorderableListProps<Item>): ReactElement {
   const colors = useColors();
+  const [rowHeight, setRowHeight] = useState(MIN_ROW_HEIGHT);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const dimensions = { rowCount: items.length, rowHeight, viewportHeight };
@@ -66,6 +67,10 @@ export function ReorderableList<Item extends { id: string }>({
     }
   );
 
+  function growRowHeight(measuredHeight: number): void {
+    setRowHeight((height) => Math.max(height, Math.round(measuredHeight)));
+  }
+
   function renderRow(item: Item, index: number): ReactElement | null {
     if ((index < startIndex || index > endIndex) && item.id !== draggedId) return null;
     return (
@@ -75,6 +80,7 @@ export function ReorderableList<Item extends { id: string }>({
         index={index}
         list={{ dimensions, orderedIds, scrollOffset, activeDrag }}
         isDisabled={isDisabled}
+        onMeasure={growRowHeight}
         onDrop={onMove}
       >
         {renderItem(item, index)}

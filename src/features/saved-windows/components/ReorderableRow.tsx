@@ -30,6 +30,7 @@ interface ReorderableRowProps {
     activeDrag: SharedValue<RowDrag | null>;
   };
   isDisabled: boolean;
+  onMeasure: (height: number) => void;
   onDrop: (id: string, toIndex: number) => void;
   children: ReactNode;
 }
@@ -39,6 +40,7 @@ export function ReorderableRow({
   index,
   list,
   isDisabled,
+  onMeasure,
   onDrop,
   children,
 }: ReorderableRowProps): ReactElement {
@@ -93,7 +95,8 @@ export function ReorderableRow({
 
   return (
     <Animated.View
-      style={[styles.row, { height: rowHeight, backgroundColor: colors.card }, positionStyle]}
+      onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
+      style={[styles.row, { minHeight: rowHeight, backgroundColor: colors.card }, positionStyle]}
     >
       {index > 0 && <Divider />}
       <View style={styles.content}>
@@ -111,7 +114,7 @@ export function ReorderableRow({
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
-  content: { flex: 1, flexDirection: 'row' },
+  content: { flexGrow: 1, flexDirection: 'row' },
   handle: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: OPACITY.disabled },
   outline: {

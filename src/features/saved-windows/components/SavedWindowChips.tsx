@@ -6,7 +6,7 @@ import { useSettings } from '@/features/settings';
 import { useIsReadOnly } from '@/features/watch-sync';
 import { formatWindow, METRIC_LABELS } from '@/shared/format';
 import type { SavedWindow, TargetWindow } from '@/shared/model';
-import { AppText, Card, Icon, ListRow, SectionHeader, Touchable } from '@/shared/ui';
+import { AppText, Icon, ListCard, ListRow, SectionHeader, Touchable } from '@/shared/ui';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
 import { findSavedWindow } from '../lib/savedWindows';
@@ -29,11 +29,7 @@ function Chip({ window, isSelected, onPress }: ChipProps): ReactElement {
       onPress={onPress}
       style={[styles.chip, { backgroundColor: colors[isSelected ? 'inRangeBackground' : 'card'] }]}
     >
-      <AppText
-        variant="bodyBold"
-        color={isSelected ? 'inRangeText' : 'textPrimary'}
-        numberOfLines={1}
-      >
+      <AppText variant="bodyBold" color={isSelected ? 'inRangeText' : 'textPrimary'}>
         {window.name}
       </AppText>
       <AppText variant="caption" color={isSelected ? 'inRangeText' : 'textCaption'}>
@@ -60,13 +56,13 @@ export function SavedWindowChips({ window, onSelect }: SavedWindowChipsProps): R
         action={{ label: 'See all', onPress: () => router.navigate('/saved-windows') }}
       />
       {savedWindows.length === 0 ? (
-        <Card hasPadding={false}>
+        <ListCard>
           <ListRow
             title="No saved windows yet"
             subtitle="Tap Save window to keep this one."
             leading={<Icon name="bookmark-outline" color="textCaption" size={24} />}
           />
-        </Card>
+        </ListCard>
       ) : (
         <FlatList
           horizontal
@@ -92,7 +88,8 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   listContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
-    maxWidth: 220,
+    maxWidth: 280,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.lg,

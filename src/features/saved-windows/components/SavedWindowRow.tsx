@@ -5,7 +5,7 @@ import { useSettings } from '@/features/settings';
 import { formatWindow, METRIC_LABELS } from '@/shared/format';
 import type { SavedWindow } from '@/shared/model';
 import { AppText, Icon, IconButton, Touchable } from '@/shared/ui';
-import { RADIUS, SPACING, useColors } from '@/theme';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '@/theme';
 
 const METRIC_ICONS = { hr: 'heart-outline', pace: 'speedometer' } as const;
 
@@ -31,6 +31,7 @@ export function SavedWindowRow({
   onOpenOptions,
 }: SavedWindowRowProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const units = useSettings((settings) => settings.units);
   const description = `${METRIC_LABELS[window.metric]} · ${formatWindow(window, units)}`;
   const moves = [
@@ -56,14 +57,14 @@ export function SavedWindowRow({
         onPress={onApply}
         style={styles.applyButton}
       >
-        <View style={[styles.icon, { backgroundColor: colors.fill }]}>
-          <Icon name={METRIC_ICONS[window.metric]} size={24} />
-        </View>
+        {!hasLargeText && (
+          <View style={[styles.icon, { backgroundColor: colors.fill }]}>
+            <Icon name={METRIC_ICONS[window.metric]} size={24} />
+          </View>
+        )}
         <View style={styles.text}>
-          <AppText variant="bodyBold" numberOfLines={1}>
-            {window.name}
-          </AppText>
-          <AppText variant="caption" color="textCaption" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="bodyBold">{window.name}</AppText>
+          <AppText variant="caption" color="textCaption">
             {description}
           </AppText>
         </View>
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm },
   applyButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   icon: { padding: SPACING.sm, borderRadius: RADIUS.md },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.lg },
 });

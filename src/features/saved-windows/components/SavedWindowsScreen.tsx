@@ -5,20 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApplyWindow } from '@/features/live-run';
 import { useSettings } from '@/features/settings';
 import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
-import { useFontScale } from '@/shared/charts';
 import { formatWindow } from '@/shared/format';
 import { BackHeader, EmptyState, ItemOptionsDialog, navigateBack, Screen } from '@/shared/ui';
-import { SPACING, TEXT_STYLES } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { useSavedWindows } from '../hooks/useSavedWindows';
 import { findSavedWindow } from '../lib/savedWindows';
 import { ReorderableList } from './ReorderableList';
 import { SavedWindowRow } from './SavedWindowRow';
-
-function getRowHeight(fontScale: number): number {
-  const textHeight = TEXT_STYLES.bodyBold.lineHeight + TEXT_STYLES.caption.lineHeight;
-  return Math.round(textHeight * fontScale) + 2 * SPACING.lg;
-}
 
 export function SavedWindowsScreen(): ReactElement {
   const { savedWindows, renameWindow, deleteWindow, moveWindow } = useSavedWindows();
@@ -26,7 +20,6 @@ export function SavedWindowsScreen(): ReactElement {
   const activeWindow = useSettings((settings) => settings.activeWindow);
   const units = useSettings((settings) => settings.units);
   const isReadOnly = useIsReadOnly();
-  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedWindow = savedWindows.find(({ id }) => id === editedId);
@@ -46,7 +39,6 @@ export function SavedWindowsScreen(): ReactElement {
         ) : (
           <ReorderableList
             items={savedWindows}
-            rowHeight={getRowHeight(fontScale)}
             isDisabled={isReadOnly}
             onMove={moveWindow}
             renderItem={(window, index) => (

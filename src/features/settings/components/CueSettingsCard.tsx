@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useIsReadOnly } from '@/features/watch-sync';
-import { Card, Divider, SwitchRow } from '@/shared/ui';
+import { ListCard, SwitchRow } from '@/shared/ui';
 
 import { useSettings, useUpdateSettings } from '../hooks/useSettings';
 import { formatSensitivity } from '../lib/formatSensitivity';
@@ -14,7 +14,7 @@ export function CueSettingsCard(): ReactElement {
   const isReadOnly = useIsReadOnly();
 
   return (
-    <Card hasPadding={false}>
+    <ListCard>
       <SegmentedSetting
         name="sensitivity"
         title="Sensitivity"
@@ -24,7 +24,6 @@ export function CueSettingsCard(): ReactElement {
           { value: 'relaxed', label: 'Relaxed' },
         ]}
       />
-      <Divider />
       <SwitchRow
         title="Quiet when stopped"
         subtitle="No “Speed up” at a red light"
@@ -32,8 +31,7 @@ export function CueSettingsCard(): ReactElement {
         isDisabled={isReadOnly}
         onChange={(isOn) => updateSettings({ isQuietWhenStopped: isOn })}
       />
-      <Divider />
       <WarmUpSetting />
-    </Card>
+    </ListCard>
   );
 }

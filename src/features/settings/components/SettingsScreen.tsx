@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PairingBanner, SyncBadge } from '@/features/watch-sync';
-import { AppText, Card, Divider, ListRow, Screen, SectionLabel, TabHeader } from '@/shared/ui';
+import { AppText, ListCard, ListRow, Screen, SectionLabel, TabHeader } from '@/shared/ui';
 
 import { CueSettingsCard } from './CueSettingsCard';
 import { DisplayPicker } from './DisplayPicker';
@@ -16,7 +16,7 @@ export function SettingsScreen(): ReactElement {
       <PairingBanner />
 
       <SectionLabel>You</SectionLabel>
-      <Card hasPadding={false}>
+      <ListCard>
         <SegmentedSetting
           name="units"
           title="Units"
@@ -25,13 +25,10 @@ export function SettingsScreen(): ReactElement {
             { value: 'mi', label: 'mi' },
           ]}
         />
-        <Divider />
         <ProfileRow name="age" />
-        <Divider />
         <ProfileRow name="maxHr" />
-        <Divider />
         <ProfileRow name="restingHr" />
-      </Card>
+      </ListCard>
 
       <SectionLabel>Watch display</SectionLabel>
       <DisplayPicker />
@@ -40,15 +37,14 @@ export function SettingsScreen(): ReactElement {
       <CueSettingsCard />
 
       <SectionLabel>More</SectionLabel>
-      <Card hasPadding={false}>
+      <ListCard>
         <NotificationsRow />
-        <Divider />
         <ListRow
           title="Help"
           subtitle="What the taps mean, and what to check"
           onPress={() => router.navigate('/help')}
         />
-      </Card>
+      </ListCard>
       <AppText variant="caption" color="textCaption" align="center">
         No account. Your runs stay on your devices.
       </AppText>

@@ -26,6 +26,7 @@ export function BoundStepper({
       <StepperButton
         icon="minus"
         label={`Decrease ${label}`}
+        valueText={formattedValue}
         isDisabled={isDisabled || !decrementedWindow}
         onStep={() => decrementedWindow && onStep(decrementedWindow)}
         onRelease={onRelease}
@@ -39,6 +40,7 @@ export function BoundStepper({
       <StepperButton
         icon="plus"
         label={`Increase ${label}`}
+        valueText={formattedValue}
         isDisabled={isDisabled || !incrementedWindow}
         onStep={() => incrementedWindow && onStep(incrementedWindow)}
         onRelease={onRelease}

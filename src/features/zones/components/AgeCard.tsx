@@ -49,6 +49,7 @@ export function AgeCard({ draft, profile }: AgeCardProps): ReactElement {
         <StepperButton
           icon="minus"
           label="Decrease age"
+          valueText={text}
           isDisabled={isReadOnly || age === AGE_LIMITS.min}
           onStep={() => stepAge(-1)}
           onRelease={saveAge}
@@ -81,6 +82,7 @@ export function AgeCard({ draft, profile }: AgeCardProps): ReactElement {
         <StepperButton
           icon="plus"
           label="Increase age"
+          valueText={text}
           isDisabled={isReadOnly || age === AGE_LIMITS.max}
           onStep={() => stepAge(1)}
           onRelease={saveAge}

@@ -1,9 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MISSING_VALUE, ZONE_NAMES } from '@/shared/format';
 import { ZONE_PERCENT_BOUNDS, type TargetWindow, type ZoneBounds } from '@/shared/model';
-import { AppText, Card, ColorBar, Divider, ListRow } from '@/shared/ui';
+import { AppText, ColorBar, ListCard, ListRow } from '@/shared/ui';
 import { ZONE_COLORS } from '@/theme';
 
 const ZONE_PURPOSES = ['Recovery', 'Easy, long runs', 'Steady', 'Tempo', 'Short efforts'];
@@ -24,32 +24,28 @@ interface ZoneListProps {
 
 export function ZoneList({ zoneBounds, onSelect }: ZoneListProps): ReactElement {
   return (
-    <Card hasPadding={false}>
+    <ListCard>
       {ZONE_NAMES.map((name, index) => (
-        <Fragment key={name}>
-          {index > 0 && <Divider />}
-          <ListRow
-            title={`Z${index + 1} · ${name}`}
-            titleVariant="bodyBold"
-            subtitle={`${formatRange(ZONE_PERCENT_BOUNDS, index)}% · ${ZONE_PURPOSES[index]}`}
-            leading={<ColorBar color={ZONE_COLORS[index]} />}
-            trailing={
-              <AppText variant="bodyBold" align="right" style={styles.range}>
-                {zoneBounds ? formatRange(zoneBounds, index) : MISSING_VALUE}
-                <AppText variant="captionBold" color="textCaption">
-                  {' bpm'}
-                </AppText>
+        <ListRow
+          key={name}
+          title={`Z${index + 1} · ${name}`}
+          titleVariant="bodyBold"
+          subtitle={`${formatRange(ZONE_PERCENT_BOUNDS, index)}% · ${ZONE_PURPOSES[index]}`}
+          leading={<ColorBar color={ZONE_COLORS[index]} />}
+          trailing={
+            <AppText variant="bodyBold" align="right" style={styles.range}>
+              {zoneBounds ? formatRange(zoneBounds, index) : MISSING_VALUE}
+              <AppText variant="captionBold" color="textCaption">
+                {' bpm'}
               </AppText>
-            }
-            onPress={
-              zoneBounds && onSelect
-                ? () => onSelect(createZoneWindow(zoneBounds, index))
-                : undefined
-            }
-          />
-        </Fragment>
+            </AppText>
+          }
+          onPress={
+            zoneBounds && onSelect ? () => onSelect(createZoneWindow(zoneBounds, index)) : undefined
+          }
+        />
       ))}
-    </Card>
+    </ListCard>
   );
 }
 

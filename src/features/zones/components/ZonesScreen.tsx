@@ -4,15 +4,7 @@ import { useApplyWindow } from '@/features/live-run';
 import { ProfileRow, useSettings } from '@/features/settings';
 import { PairingBanner, useIsReadOnly } from '@/features/watch-sync';
 import { computeZoneBounds } from '@/shared/model';
-import {
-  AppText,
-  BackHeader,
-  Card,
-  Divider,
-  navigateBack,
-  Screen,
-  SectionLabel,
-} from '@/shared/ui';
+import { AppText, BackHeader, ListCard, navigateBack, Screen, SectionLabel } from '@/shared/ui';
 
 import { useAgeDraft } from '../hooks/useAgeDraft';
 import { AgeCard } from './AgeCard';
@@ -42,11 +34,10 @@ export function ZonesScreen(): ReactElement {
       />
 
       <SectionLabel>Personal zones</SectionLabel>
-      <Card hasPadding={false}>
+      <ListCard>
         <ProfileRow name="maxHr" />
-        <Divider />
         <ProfileRow name="restingHr" />
-      </Card>
+      </ListCard>
       <AppText variant="caption" color="textCaption" align="center">
         {restingHr === null
           ? 'Zones are percentages of your maximum heart rate.'

@@ -6,7 +6,7 @@ import { SPACING } from '@/theme';
 
 import { removeItem, swapItems } from '../lib/planEdits';
 
-interface ArrangeButtonsProps<Item> {
+interface ReorderButtonsProps<Item> {
   /** Names the item for VoiceOver. */
   label: string;
   items: Item[];
@@ -15,12 +15,12 @@ interface ArrangeButtonsProps<Item> {
 }
 
 /** Moves or removes the item at `index`. */
-export function ArrangeButtons<Item>({
+export function ReorderButtons<Item>({
   label,
   items,
   index,
   onChange,
-}: ArrangeButtonsProps<Item>): ReactElement {
+}: ReorderButtonsProps<Item>): ReactElement {
   return (
     <View style={styles.buttons}>
       <IconButton
