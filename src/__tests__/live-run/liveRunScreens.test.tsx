@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { SAMPLE_SAVED_WINDOWS } from '../../../dev/synthetic';
+import { SAMPLE_SAVED_WINDOWS, SAMPLE_WINDOWS } from '../../../dev/synthetic';
 import { holdTrack } from '../support/dragTrack';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { pressButton, selectOption } from '../support/userActions';
@@ -194,6 +194,24 @@ describe('the window editor during an interval step', () => {
     await pressButton('Increase High');
 
     expect(screen.getByLabelText('Target 155–169 bpm')).toBeOnTheScreen();
+  });
+
+  it('applies the steady window to the step', async () => {
+    const settings = { activeWindow: SAMPLE_WINDOWS.easy };
+    await renderDuringRun({ settings, liveRun });
+
+    await pressButton(/^Easy run/);
+
+    expect(screen.getByLabelText('Target 126–144 bpm')).toBeOnTheScreen();
+  });
+
+  it('does not change the step when its window is saved', async () => {
+    await renderDuringRun({ liveRun });
+
+    await pressButton('Save window');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Target 155–168 bpm')).toBeOnTheScreen();
   });
 
   it('follows the next step after an edit', async () => {

@@ -30,10 +30,16 @@ describe('editSettings', () => {
     expect(edited).toEqual({ ...base, units: { value: 'mi', updatedAt: NOW } });
   });
 
-  it('ignores the key order of a window', () => {
-    const activeWindow = { high: 150, low: 130, mode: 'range', metric: 'hr' };
+  it('timestamps an activeWindow that equals the stored one', () => {
+    const edited = editAt(NOW, base, { activeWindow: base.activeWindow.value });
 
-    expect(editAt(NOW, base, { activeWindow })).toEqual(base);
+    expect(edited.activeWindow.updatedAt).toBe(NOW);
+  });
+
+  it('ignores the key order of a saved window', () => {
+    const saved = editAt(EARLIER, base, { savedWindows: [easy] });
+
+    expect(editAt(NOW, saved, { savedWindows: [{ high: easy.high, ...easy }] })).toEqual(saved);
   });
 
   it('dates an edit after the replaced value when the clock is behind it', () => {

@@ -23,11 +23,17 @@ import {
 
 export type SettingsChanges = Partial<Omit<Settings, 'zoneBounds'>>;
 
-/** Dates a changed value later than the one that it replaces, whatever the clock says. */
-function editEntry<Value>(entry: Timestamped<Value> | undefined, value: Value): Timestamped<Value> {
-  if (entry && areValuesEqual(entry.value, value)) return entry;
+/** Dates `value` later than the one that it replaces, whatever the clock says. */
+function replaceEntry<Value>(
+  entry: Timestamped<Value> | undefined,
+  value: Value
+): Timestamped<Value> {
   const earliestMs = Date.parse(entry?.updatedAt ?? DEFAULT_UPDATED_AT) + 1;
   return { value, updatedAt: new Date(Math.max(Date.now(), earliestMs)).toISOString() };
+}
+
+function editEntry<Value>(entry: Timestamped<Value> | undefined, value: Value): Timestamped<Value> {
+  return entry && areValuesEqual(entry.value, value) ? entry : replaceEntry(entry, value);
 }
 
 function editList<Item extends { id: string }>(
@@ -64,7 +70,9 @@ export function editSettings(settings: SyncedSettings, changes: SettingsChanges)
     if (name === 'zoneBounds' || changes[name] === undefined) continue;
     const entry: Timestamped<unknown> = settings[name];
     const { value } = syncedSettingsSchema.shape[name].parse({ ...entry, value: changes[name] });
-    Object.assign(edited, { [name]: editEntry(entry, value) });
+    // An equal `activeWindow` is still an edit, since an interval step can have another window.
+    const updateEntry = name === 'activeWindow' ? replaceEntry : editEntry;
+    Object.assign(edited, { [name]: updateEntry(entry, value) });
   }
   if (changes.savedWindows) {
     const rules = { schema: savedWindowSchema, maxCount: MAX_SAVED_WINDOW_COUNT };
