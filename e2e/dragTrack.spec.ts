@@ -85,3 +85,16 @@ test('a vertical swipe on the track scrolls the screen', async ({ page }) => {
 
   await expect(chip).toBeInViewport();
 });
+
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the track recenters without an animation', async ({ page }) => {
+    await page.clock.pauseAt('2027-01-08T10:00:00Z');
+
+    await page.getByRole('radio', { name: 'Min' }).tap();
+    await page.clock.runFor(80);
+
+    expect(await getMarkerCenterX(page, 'Min')).toBe(195);
+  });
+});
