@@ -1,9 +1,13 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { usePreferences } from '@/features/settings';
 import { EmptyState, Screen } from '@/shared/ui';
 
 export function NotFoundScreen(): ReactElement {
+  const hasCompletedOnboarding = usePreferences((state) => state.hasCompletedOnboarding);
+  if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
+
   return (
     <Screen>
       <EmptyState

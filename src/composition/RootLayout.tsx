@@ -25,6 +25,12 @@ export function RootLayout(): ReactElement {
         <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="zones" />
+            <Stack.Screen name="saved-windows" />
+            <Stack.Screen name="interval-plans/new" />
+            <Stack.Screen name="interval-plans/[planId]" />
+            <Stack.Screen name="runs/[runId]" />
+            <Stack.Screen name="help" />
           </Stack.Protected>
           <Stack.Protected guard={!hasCompletedOnboarding}>
             <Stack.Screen name="onboarding" />

@@ -30,7 +30,7 @@ describe('parseStepDuration', () => {
     expect(parseStepDuration(text)).toBe(expected);
   });
 
-  it.each(['', 'abc', '4:75', '4:5', '4:', '4 30', '-4', '1e3', '400 km'])(
+  it.each(['', 'abc', '4:75', '4:5', '4:', '4 30', '4.30', '1,45 min', '-4', '1e3', '400 km'])(
     'rejects "%s"',
     (text) => {
       expect(parseStepDuration(text)).toBeNull();

@@ -101,6 +101,25 @@ it('sends the chosen warm-up to the watch', async () => {
   expect(watch.getSettings()).toMatchObject({ warmUpMuteDurationS: 300 });
 });
 
+it.each([
+  '/zones',
+  '/saved-windows',
+  '/interval-plans/new',
+  '/interval-plans/1',
+  '/runs/1',
+  '/help',
+])('is shown for a link to %s', async (route) => {
+  await renderApp({ ...FIRST_LAUNCH, route });
+
+  expect(screen.getByText('Get started')).toBeOnTheScreen();
+});
+
+it('is shown for an unknown link', async () => {
+  await renderApp({ ...FIRST_LAUNCH, route: '/unknown' });
+
+  expect(screen.getByText('Get started')).toBeOnTheScreen();
+});
+
 it('is not shown at the next launch', async () => {
   const { storage } = await renderApp(FIRST_LAUNCH);
   await pressButton('Get started');

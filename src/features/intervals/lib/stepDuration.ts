@@ -1,6 +1,8 @@
 import { normalizeDigits } from '@/shared/format';
 
 const DURATION_PATTERN = /^(?:(\d*\.?\d+)h)?(?:(\d*\.?\d+)m)?(?:(\d*\.?\d+)s)?$/;
+/** "4.30" can mean 4:30 or 4.3 minutes. */
+const AMBIGUOUS_MINUTES_PATTERN = /^\d*\.[0-5]\dm$/;
 
 /** Shortens each unit to h, m or s, and removes the spaces around units and colons. */
 function abbreviateUnits(text: string): string {
@@ -26,7 +28,7 @@ function insertImpliedUnits(duration: string): string {
 export function parseStepDuration(text: string): number | null {
   const duration = insertImpliedUnits(abbreviateUnits(text));
   const match = DURATION_PATTERN.exec(duration);
-  if (!match || duration === '') return null;
+  if (!match || duration === '' || AMBIGUOUS_MINUTES_PATTERN.test(duration)) return null;
   const [, hours = 0, minutes = 0, seconds = 0] = match;
   return Math.round(Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds));
 }
