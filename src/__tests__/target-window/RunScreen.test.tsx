@@ -154,6 +154,12 @@ describe('steppers and markers', () => {
     expect(send).not.toHaveBeenCalled();
   });
 
+  it('has no growing value, which on iOS would wrap the steppers onto two rows', async () => {
+    await renderApp();
+
+    expect(screen.getByLabelText('Low 130')).not.toHaveStyle({ flexGrow: 1 });
+  });
+
   it('disables a stepper at the limit of the metric', async () => {
     await renderApp({ settings: { activeWindow: { metric: 'hr', mode: 'max', high: 220 } } });
 

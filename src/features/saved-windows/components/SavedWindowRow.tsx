@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm },
   applyButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   icon: { padding: SPACING.sm, borderRadius: RADIUS.md },
-  text: { flex: 1, paddingVertical: SPACING.lg },
+  text: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -31,7 +31,7 @@ export function BoundStepper({
         onStep={() => decrementedWindow && onStep(decrementedWindow)}
         onRelease={onRelease}
       />
-      <View accessible style={styles.value}>
+      <View accessible aria-label={`${label} ${formattedValue}`} style={styles.value}>
         <AppText variant="caption" color="textCaption">
           {label}
         </AppText>
@@ -50,6 +50,13 @@ export function BoundStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, maxWidth: 176, flexDirection: 'row', alignItems: 'center' },
-  value: { flexGrow: 1, minWidth: 56, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  stepper: {
+    flexGrow: 1,
+    maxWidth: 176,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  // On iOS, `flexGrow` here would widen each stepper to `maxWidth`, and the two would wrap.
+  value: { minWidth: 56, alignItems: 'center', paddingHorizontal: SPACING.xs },
 });
