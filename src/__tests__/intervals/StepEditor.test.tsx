@@ -127,3 +127,15 @@ it('explains an invalid duration when the keyboard closes', async () => {
 
   expect(screen.getByText('Enter 5 s to 6 h.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['32 s', 'A step this short may end before a pace cue can start'],
+  ['33 s', 'Taps keep you on target'],
+])('describes the cues of a pace step of %s', async (text, expected) => {
+  await openStep(/^Work/);
+  await selectOption('Pace');
+
+  enterText('Duration', text);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});

@@ -5,7 +5,20 @@ import { WindowEditor } from '@/features/target-window';
 import { findWindowError, type TargetWindow } from '@/shared/model';
 import { ListCard, SwitchRow } from '@/shared/ui';
 
+import { parseStepDuration } from '../lib/stepDuration';
 import type { StepForm } from '../lib/stepForm';
+
+/** The pace average, the Relaxed hold time and the muted end of a step add up to this. */
+const MAX_UNCUED_PACE_STEP_DURATION_S = 32;
+
+function describeCues({ hasCues, window, endType, durationText }: StepForm): string {
+  if (!hasCues) return 'No taps during this step';
+  const durationS = endType === 'time' ? parseStepDuration(durationText) : null;
+  const isShort = durationS !== null && durationS <= MAX_UNCUED_PACE_STEP_DURATION_S;
+  return window.metric === 'pace' && isShort
+    ? 'A step this short may end before a pace cue can start'
+    : 'Taps keep you on target';
+}
 
 interface StepTargetFieldsProps {
   form: StepForm;
@@ -25,7 +38,7 @@ export function StepTargetFields({ form, onChange }: StepTargetFieldsProps): Rea
       <ListCard>
         <SwitchRow
           title="Cues"
-          subtitle={form.hasCues ? 'Taps keep you on target' : 'No taps during this step'}
+          subtitle={describeCues(form)}
           isOn={form.hasCues}
           onChange={(hasCues) => onChange({ hasCues })}
         />
