@@ -1,2 +1,1 @@
-export { AgeDialog } from './components/AgeDialog';
 export { ZonesScreen } from './components/ZonesScreen';

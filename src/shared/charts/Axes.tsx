@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/ui';
-import { SPACING, TEXT_STYLES } from '@/theme';
+import { SPACING, TEXT_STYLES, useFontScale } from '@/theme';
 
 import type { Tick } from './geometry';
-import { useFontScale } from './useFontScale';
 
 /** Each label is centered in a box of this size, which is larger than any label. */
 const LABEL_BOX_SIZE = 80;

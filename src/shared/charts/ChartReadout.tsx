@@ -9,10 +9,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES, useColors } from '@/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES, useColors, useFontScale } from '@/theme';
 
 import { findNearestPoint, type ReadoutPoint } from './geometry';
-import { useFontScale } from './useFontScale';
 
 const TOOLTIP_WIDTH = 148;
 const DOT_SIZE = 14;

@@ -2,4 +2,3 @@ export * from './Axes';
 export * from './ChartReadout';
 export * from './ProgressRing';
 export * from './ScrubArea';
-export * from './useFontScale';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ProgressRing, useFontScale } from '@/shared/charts';
+import { ProgressRing } from '@/shared/charts';
 import { formatPercentInWindow } from '@/shared/format';
 import type { RunSummary } from '@/shared/model';
 import { AppText } from '@/shared/ui';
+import { useFontScale } from '@/theme';
 
 const SIZES = {
   small: { diameter: 48, textVariant: 'captionBold' },

@@ -3,9 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { ChartReadout, ScrubArea, useFontScale, XAxis, YAxis } from '@/shared/charts';
+import { ChartReadout, ScrubArea, XAxis, YAxis } from '@/shared/charts';
 import type { Metric, SampleState, Units } from '@/shared/model';
-import { SPACING, TEXT_STYLES, useColors, type ColorName } from '@/theme';
+import { SPACING, TEXT_STYLES, useColors, useFontScale, type ColorName } from '@/theme';
 
 import { computeChartLayout, type ChartLayout } from '../lib/chartLayout';
 import type { ChartSeries } from '../lib/chartSeries';

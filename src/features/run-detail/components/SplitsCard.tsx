@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '@/shared/charts';
 import { createScale, findDomain } from '@/shared/charts/geometry';
 import {
   formatAveragePace,
@@ -11,7 +10,7 @@ import {
 } from '@/shared/format';
 import type { Samples, Units } from '@/shared/model';
 import { AppText } from '@/shared/ui';
-import { RADIUS, SPACING, useColors } from '@/theme';
+import { RADIUS, SPACING, useColors, useFontScale } from '@/theme';
 
 import { formatAverageHr } from '../lib/formatAverageHr';
 import { computeSplits, type Split } from '../lib/splits';

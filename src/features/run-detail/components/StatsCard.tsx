@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '@/shared/charts';
 import {
   formatAveragePace,
   formatDistanceValue,
@@ -10,13 +9,10 @@ import {
 } from '@/shared/format';
 import type { RunSummary, Units } from '@/shared/model';
 import { AppText, Card } from '@/shared/ui';
-import { SPACING } from '@/theme';
-
-/** Above this text scale, the four values need two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+import { SPACING, useHasLargeText } from '@/theme';
 
 export function StatsCard({ run, units }: { run: RunSummary; units: Units }): ReactElement {
-  const hasTwoRows = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE;
+  const hasTwoRows = useHasLargeText();
   const distance = run.distanceM === 0 ? MISSING_VALUE : formatDistanceValue(run.distanceM, units);
   const stats = [
     { value: distance, label: units },

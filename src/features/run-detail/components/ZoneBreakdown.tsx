@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '@/shared/charts';
 import { ZONE_NAMES } from '@/shared/format';
 import { AppText } from '@/shared/ui';
-import { SPACING, ZONE_COLORS } from '@/theme';
+import { SPACING, ZONE_COLORS, useFontScale } from '@/theme';
 
 import type { ZoneTotals } from '../lib/zoneTotals';
 

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useSettings } from '@/features/settings';
-import { AgeDialog } from '@/features/zones';
+import { ProfileDialog, useSettings } from '@/features/settings';
 import { formatDuration, MISSING_VALUE } from '@/shared/format';
 import type { RunSummary, Samples } from '@/shared/model';
 import { AppText, Button, TitledCard } from '@/shared/ui';
@@ -17,7 +16,7 @@ function AgePrompt(): ReactElement {
     <>
       <AppText color="textSecondary">Add your age to see your time in each zone.</AppText>
       <Button label="Add your age" variant="secondary" onPress={() => setIsDialogOpen(true)} />
-      {isDialogOpen && <AgeDialog onDismiss={() => setIsDialogOpen(false)} />}
+      {isDialogOpen && <ProfileDialog name="age" onDismiss={() => setIsDialogOpen(false)} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ import type { Metric, SampleState, Units } from '@/shared/model';
 
 import { listTimeTicks, listValueTicks } from './axisTicks';
 import type { ChartSeries, WindowSpan } from './chartSeries';
-import { splitByState, type StateStretch } from './stateStretches';
+import { splitByState, type StateSubpath } from './stateSubpaths';
 import { computeAxisDomain, findValueRange } from './valueDomain';
 
 /** In points. A column holds a minimum and a maximum, so it is two line widths wide. */
@@ -61,14 +61,14 @@ function createBand(span: WindowSpan, scaleX: Scale, scaleY: Scale): Point & Siz
 }
 
 function buildLines(
-  stretches: StateStretch[],
+  subpaths: StateSubpath[],
   plotSample: (index: number) => Point
 ): ChartLayout['lines'] {
-  const states = new Set(stretches.map(({ state }) => state));
+  const states = new Set(subpaths.map(({ state }) => state));
   return [...states].map((state) => ({
     state,
-    path: stretches
-      .filter((stretch) => stretch.state === state)
+    path: subpaths
+      .filter((subpath) => subpath.state === state)
       .map(({ indexes }) => buildSmoothPath(indexes.map(plotSample)))
       .join(' '),
   }));
@@ -131,7 +131,7 @@ export function computeChartLayout(
   const scaleY =
     metric === 'hr' ? createScale(axisDomain, height, 0) : createScale(axisDomain, 0, height);
   const plotSample = (index: number): Point => ({ x: scaleX(index), y: scaleY(values[index]!) });
-  const stretches = segments.flatMap((segment) =>
+  const subpaths = segments.flatMap((segment) =>
     splitByState(
       series,
       segment.map(({ index }) => index)
@@ -140,7 +140,7 @@ export function computeChartLayout(
 
   return {
     bands: series.spans.map((span) => createBand(span, scaleX, scaleY)),
-    lines: buildLines(stretches, plotSample),
+    lines: buildLines(subpaths, plotSample),
     timeTicks: listTimeTicks(values.length, scaleX),
     valueTicks: listValueTicks(series, axisDomain, scaleY, units),
     readoutPoints: [

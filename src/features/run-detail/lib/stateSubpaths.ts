@@ -2,8 +2,8 @@ import type { SampleState } from '@/shared/model';
 
 import type { ChartSeries } from './chartSeries';
 
-/** A part of the line that has one color. Its last index is the next stretch's first. */
-export interface StateStretch {
+/** A part of the line that has one color. Its last index is the next subpath's first. */
+export interface StateSubpath {
   state: SampleState | null;
   indexes: number[];
 }
@@ -22,19 +22,19 @@ function findStateChange({ getState }: ChartSeries, start: number, end: number):
 }
 
 /** Splits the plotted `indexes` of a gapless segment at the samples where the state changes. */
-export function splitByState(series: ChartSeries, indexes: number[]): StateStretch[] {
-  let stretch = { state: series.getState(indexes[0]), indexes: [indexes[0]] };
+export function splitByState(series: ChartSeries, indexes: number[]): StateSubpath[] {
+  let subpath = { state: series.getState(indexes[0]), indexes: [indexes[0]] };
   let lastIndex = indexes[0];
-  const stretches = [stretch];
+  const subpaths = [subpath];
   for (const index of indexes) {
-    while (series.getState(index) !== stretch.state) {
+    while (series.getState(index) !== subpath.state) {
       lastIndex = findStateChange(series, lastIndex, index);
-      stretch.indexes.push(lastIndex);
-      stretch = { state: series.getState(lastIndex), indexes: [lastIndex] };
-      stretches.push(stretch);
+      subpath.indexes.push(lastIndex);
+      subpath = { state: series.getState(lastIndex), indexes: [lastIndex] };
+      subpaths.push(subpath);
     }
-    if (index > lastIndex) stretch.indexes.push(index);
+    if (index > lastIndex) subpath.indexes.push(index);
     lastIndex = index;
   }
-  return stretches;
+  return subpaths;
 }
