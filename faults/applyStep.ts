@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { AppStores } from '@/composition/createAppStores';
 import type { SettingsChanges } from '@/features/settings/lib/editSettings';
 
@@ -70,10 +72,6 @@ function deleteRun({ runLog, phone }: Simulation, stores: AppStores, runIndex: n
 }
 
 async function sendWatchInput(simulation: Simulation, input: SimulatorInput): Promise<void> {
-  const { runLog } = simulation;
-  if (input.type === 'failWrites') runLog.setWriteFault(true);
-  if (input.type === 'clearFaults') runLog.setWriteFault(false);
-
   const path = SETTING_BY_WATCH_INPUT[input.type];
   if (!path) return simulation.sendToWatch(input);
   // No phone edit shares this edit's time, so the later of two edits is always defined.
@@ -92,14 +90,19 @@ async function editOnWatch(
   await simulation.sendToWatch(input);
   if (!previousEntry) return;
 
-  // The watch refuses an edit that it cannot write. If it was killed, the outcome is unknown.
-  const entry = getWatchState().sync?.settings[path];
-  if (areEqualAsJson(entry, previousEntry)) return;
+  const { sync, hasWriteFailure } = getWatchState();
+  const entry = sync?.settings[path];
+  if (areEqualAsJson(entry, previousEntry)) {
+    // `setWindow` edits the live run, and changes the setting only in a run without a plan.
+    assert(hasWriteFailure || input.type === 'setWindow', `The watch ignored an edit of ${path}`);
+    return;
+  }
   const edit = {
     path,
     value: input.window ?? input.environment,
     replacedValue: previousEntry.value,
   };
+  // If the app was killed during the edit, the outcome is unknown.
   const status = entry ? 'stored' : 'interrupted';
   editLog.addEdit({ ...edit, device: 'watch', clockMs: getWatchClockMs(), status });
 }

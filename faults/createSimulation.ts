@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { install } from '@sinonjs/fake-timers';
 
 import type { OutgoingMessage } from '@/services';
+import { decodeMessage } from '@/shared/model';
 
 import { createSensorFeed } from '../dev/simulator-bridge/createSensorFeed';
 import type {
@@ -23,6 +24,7 @@ const START_EXPIRY_MS = 30_000;
 /** The devices exchange messages at least this often. */
 const EXCHANGE_INTERVAL_S = { duringRun: 5, idle: 30 };
 const MAX_DELIVERY_COUNT_PER_EXCHANGE = 1000;
+const LAUNCH_INPUT_TYPES = ['launch', 'launchFromPhone'];
 
 type Delivery =
   | { to: 'watch'; message: OutgoingMessage }
@@ -79,9 +81,17 @@ export async function createSimulation(
     setTimeout(() => healthStore.addWorkout(workout), conditions.healthSyncDelayS * 1000);
   }
 
+  function recordWatchMessage(json: string): void {
+    const result = decodeMessage(json);
+    if (result.status !== 'valid') assert.fail(`The phone rejects a message: ${result.reason}`);
+    const { type, payload } = result.value;
+    if (type === 'runSaved') runLog.getRun(payload.summary.runId).sentRuns.push(payload);
+  }
+
   function handleWatchOutput(output: SimulatorOutput): void {
     if (output.type === 'message') {
-      const { fileName } = output;
+      const { json, fileName } = output;
+      recordWatchMessage(json);
       const isSent = channel.sendMessage({ to: 'phone', message: output, fileName });
       if (fileName && !isSent) pendingInputs.push({ type: 'finishTransfer', fileName });
     } else if (output.type === 'runStarted') {
@@ -95,12 +105,15 @@ export async function createSimulation(
       playedCues.push(output.cue);
     } else if (output.type === 'state') {
       watchState = output;
-      if (output.run) runLog.recordProgress(output.run);
+      runLog.recordWatchState(output);
     }
   }
 
   async function sendToWatch(...inputs: SimulatorInput[]): Promise<void> {
-    const allInputs = [...pendingInputs.splice(0), ...inputs];
+    // The state before a launch shows `runLog` whether the app had crashed.
+    const allInputs = [...pendingInputs.splice(0), ...inputs].flatMap((input): SimulatorInput[] =>
+      LAUNCH_INPUT_TYPES.includes(input.type) ? [{ type: 'getState' }, input] : [input]
+    );
     allInputs.push({ type: 'getState', t: inputs.at(-1)?.t ?? timeS });
     const outputs = await simulator.sendInputs(allInputs.map((input) => ({ t: timeS, ...input })));
     outputs.forEach(handleWatchOutput);
@@ -142,7 +155,7 @@ export async function createSimulation(
         if (fileName) pendingInputs.push({ type: 'finishTransfer', fileName });
       }
     }
-    assert.fail('The devices answer each other without end');
+    assert.fail(`Message loop: over ${MAX_DELIVERY_COUNT_PER_EXCHANGE} deliveries in one exchange`);
   }
 
   function createSensorInputs(durationS: number): SimulatorInput[] {

@@ -1,10 +1,10 @@
 import assert, { AssertionError } from 'node:assert/strict';
 
-import type { AppStores } from '@/composition/createAppStores';
-
 import type { SimulatorProcess } from '../dev/simulator-bridge/simulatorProcess';
 import { applyStep } from './applyStep';
-import { checkNothingIsPending, checkRuns, checkSettings } from './checks/finalChecks';
+import { checkNoOrphanedData, checkNothingIsPending } from './checks/checkNothingIsPending';
+import { checkRuns } from './checks/checkRuns';
+import { checkSettings } from './checks/checkSettings';
 import { createSimulation, type Simulation } from './createSimulation';
 import { NO_LINK_FAULTS } from './devices/createChannel';
 import { generateSchedule } from './generateSchedule';
@@ -33,30 +33,31 @@ async function stopFaults(simulation: Simulation): Promise<void> {
   await sendToWatch({ type: 'end' }, { type: 'done' });
 }
 
-async function openAppAndCheckData(simulation: Simulation): Promise<AppStores> {
+async function openAppAndCheckGuarantees(simulation: Simulation): Promise<void> {
   simulation.phone.openApp();
   await simulation.advanceTime(1);
   const stores = simulation.phone.getStores();
   assert(stores, 'The phone app did not start');
   checkSettings(simulation, stores);
   await checkRuns(simulation, stores);
-  return stores;
+  checkNothingIsPending(simulation, stores);
 }
 
 async function checkConvergence(simulation: Simulation): Promise<void> {
   const { phone, channel, sendToWatch, advanceTime } = simulation;
   await advanceTime(CONVERGENCE_TIMEOUT_S);
-  await openAppAndCheckData(simulation);
+  await openAppAndCheckGuarantees(simulation);
   const sentCount = channel.countSent();
   await advanceTime(RETRY_TIMEOUT_S);
   assert(channel.countSent() === sentCount, 'A device is still resending');
 
-  // A relaunch shows that the data is on disk. The watch also repeats failed file deletions then.
+  // A relaunch shows that the data is on disk.
   phone.getProcess()?.kill();
   await sendToWatch({ type: 'kill' }, { type: 'launch' });
   phone.openApp();
   await advanceTime(RETRY_TIMEOUT_S);
-  checkNothingIsPending(simulation, await openAppAndCheckData(simulation));
+  await openAppAndCheckGuarantees(simulation);
+  checkNoOrphanedData(simulation);
 }
 
 /** Runs the schedule of `seed`, stops the faults, and returns the first violation or null. */

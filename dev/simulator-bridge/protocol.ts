@@ -24,6 +24,7 @@ export interface SimulatorState {
   undeliveredMessageCount: number;
   sessionState: 'running' | 'paused' | 'stopped' | null;
   workouts: SimulatorWorkout[];
+  hasWriteFailure: boolean | null;
   phase: 'idle' | 'starting' | 'running' | 'paused' | 'ended' | null;
   run: (Omit<LiveRun, 'start' | 'cueState' | 'displayedValue'> & { stepIndex?: number }) | null;
   sync: {

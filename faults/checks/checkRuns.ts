@@ -1,24 +1,24 @@
 import assert from 'node:assert/strict';
 
 import type { AppStores } from '@/composition/createAppStores';
-import { getSettingsValues } from '@/features/settings/lib/syncedSettings';
-import { computeZoneBounds, type RunSummary, type Settings } from '@/shared/model';
+import type { RunSummary, Samples } from '@/shared/model';
 
 import type { Simulation } from '../createSimulation';
 import { areEqualAsJson } from './createEditLog';
 import type { LoggedRun } from './createRunLog';
 
-export function checkSettings({ getWatchState, editLog }: Simulation, stores: AppStores): void {
-  const { sync } = getWatchState();
-  assert(sync, 'The watch app is not running');
-  const { settings } = stores.settings.getState();
-  const watchSettings = getSettingsValues(sync.settings);
-  for (const name of Object.keys(settings) as (keyof Settings)[]) {
-    assert(areEqualAsJson(settings[name], watchSettings[name]), `The devices differ in ${name}`);
+/** A sample precedes the fix of its last instant, so it lacks up to one second of movement. */
+const DISTANCE_TOLERANCE_M = 5;
+
+/** Recovery replaces a lost sample with an empty one, so the count of samples cannot show a loss. */
+function checkDistances({ runId, distanceByDurationS }: LoggedRun, samples: Samples): void {
+  for (const [durationS, expectedM] of distanceByDurationS) {
+    const actualM = samples.distanceM[durationS] ?? expectedM;
+    assert(
+      actualM >= expectedM - DISTANCE_TOLERANCE_M,
+      `Run ${runId} has ${actualM} m at ${durationS} s; expected ${expectedM}`
+    );
   }
-  assert(areEqualAsJson(settings.zoneBounds, computeZoneBounds(settings)), 'Stale zoneBounds');
-  const lostPaths = editLog.findLostEdits(sync.settings);
-  assert(lostPaths.length === 0, `Lost an edit of ${lostPaths}`);
 }
 
 async function checkRecording(
@@ -29,7 +29,12 @@ async function checkRecording(
   const { runId, durationS } = summary;
   const result = await stores.history.getState().loadRecording(runId);
   assert(result.status === 'loaded', `The recording of run ${runId} is ${result.status}`);
-  const { samples, steps } = result.recording;
+  const { recording } = result;
+  const { samples, steps } = recording;
+  assert(
+    run.sentRuns.some((sentRun) => areEqualAsJson(sentRun, { summary, recording })),
+    `Run ${runId} differs from what the watch sent`
+  );
   assert(
     durationS >= run.minDurationS,
     `Run ${runId} has ${durationS} s; expected at least ${run.minDurationS}`
@@ -38,6 +43,7 @@ async function checkRecording(
     samples.hr.length === durationS,
     `Run ${runId} has ${samples.hr.length} samples; expected ${durationS}`
   );
+  checkDistances(run, samples);
   const stepDurationS = steps.reduce((sum, step) => sum + step.durationS, 0);
   const minStepDurationS = run.plan ? run.plan.minEndS - run.plan.startS : 0;
   assert(
@@ -66,26 +72,5 @@ export async function checkRuns(simulation: Simulation, stores: AppStores): Prom
   }
   for (const summary of runs) {
     await checkRecording(stores, simulation.runLog.getRun(summary.runId), summary);
-  }
-}
-
-export function checkNothingIsPending(
-  { getWatchState, phone, channel }: Simulation,
-  stores: AppStores
-): void {
-  const watch = getWatchState();
-  const isPendingByDescription = {
-    'a message in flight': channel.countInFlight() + watch.undeliveredMessageCount > 0,
-    "an entry in the phone's inbox": phone.services.watchLink.getInbox().length > 0,
-    'a failed write on the phone': stores.storageStatus.getState().hasFailedWrite,
-    'unacknowledged phone settings': stores.watchSync.getState().syncStatus !== 'synced',
-    'unacknowledged watch settings': watch.sync?.unacknowledgedRevisionId !== undefined,
-    'an unacknowledged run': watch.sync?.pendingRunIds.length !== 0,
-    'a file transfer': watch.outstandingFileNames.length > 0,
-    'a file on the watch': watch.fileNames.some((name) => !name.startsWith('settings-')),
-    'a workout session': watch.sessionState !== null,
-  };
-  for (const [description, isPending] of Object.entries(isPendingByDescription)) {
-    assert(!isPending, `Still pending: ${description}`);
   }
 }
