@@ -1,4 +1,6 @@
 import { createFakeServices } from '../../../dev/fakes';
+import { SAMPLE_PLAN } from '../../../dev/synthetic';
+import { createManifestStorage } from '../support/createManifestStorage';
 import { advanceTime, flushPromises, launchStores } from '../support/launchStores';
 
 const MAX_WINDOW = { metric: 'hr', mode: 'max', high: 160 };
@@ -73,6 +75,19 @@ describe('a failed write', () => {
     await advanceTime(30_000);
 
     expect((await app.relaunch()).getSettings().age).toBe(40);
+  });
+
+  it("is on disk after a retry, if only AsyncStorage's manifest had failed", async () => {
+    const storage = createManifestStorage();
+    const app = await launchStores(createFakeServices({ storage }));
+    storage.setManifestFailure(true);
+    await app.updateSettings({ intervalPlans: [SAMPLE_PLAN] });
+    storage.setManifestFailure(false);
+
+    await app.getStorageStatus().retryWrites();
+    storage.reloadManifest();
+
+    expect((await app.relaunch()).getSettings().intervalPlans).toEqual([SAMPLE_PLAN]);
   });
 
   it('keeps the previous settings however many writes are truncated', async () => {

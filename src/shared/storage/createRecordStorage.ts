@@ -7,6 +7,7 @@ import type { StorageStatusStore } from './createStorageStatusStore';
 
 const SCHEMA_VERSION = 1;
 const REPLACEMENT_SUFFIX = '+';
+const FLUSH_KEY = 'flush';
 
 export type ReadResult<Value> = ParseResult<Value> | { status: 'absent' };
 
@@ -128,9 +129,18 @@ export function createRecordStorage(
     return key;
   }
 
+  /**
+   * On iOS, AsyncStorage keeps a long value in a file and its key in a manifest. If writing the
+   * manifest fails, a retry resolves without writing it. A short value always rewrites it.
+   */
+  function flushManifest(): Promise<void> {
+    return storage.setItem(FLUSH_KEY, encodeRecord({}));
+  }
+
   async function trackWrite(keys: string[], write: Promise<void>): Promise<void> {
     try {
       await write;
+      if (keys.some((key) => failedWriteKeys.has(key))) await flushManifest();
       for (const key of keys) failedWriteKeys.delete(key);
     } catch (error) {
       for (const key of keys) failedWriteKeys.add(key);
