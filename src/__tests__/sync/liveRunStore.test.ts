@@ -52,6 +52,24 @@ describe('startStatus', () => {
     expect(app.getLiveRun().startStatus).toBe('running');
   });
 
+  it('becomes running when only the application context arrives', async () => {
+    const app = await launchAndStartRun();
+    await advanceTime(3000);
+
+    await app.receiveMessage('status', { phase: 'running' });
+    await advanceTime(7000);
+
+    expect(app.getLiveRun().startStatus).toBe('running');
+  });
+
+  it("stays starting when an earlier run's application context is delivered", async () => {
+    const app = await launchAndStartRun();
+
+    await app.receiveMessage('status', { phase: 'running' }, { sentAt: '2027-01-07T09:00:00Z' });
+
+    expect(app.getLiveRun().startStatus).toBe('starting');
+  });
+
   it('stays starting when the launched watch reports idle', async () => {
     const app = await launchAndStartRun();
 
@@ -121,6 +139,15 @@ describe('the start message', () => {
   ])('is not repeated once the run has its %s', async (_target, options) => {
     const app = await launchAndStartRun(createFakeServices(), options);
 
+    await advanceTime(4000);
+
+    expect(app.getSentMessages('start')).toHaveLength(1);
+  });
+
+  it('is not repeated after the watch reports a missing permission', async () => {
+    const app = await launchAndStartRun();
+
+    await app.receiveMessage('status', { phase: 'idle', missingPermission: 'health' });
     await advanceTime(4000);
 
     expect(app.getSentMessages('start')).toHaveLength(1);

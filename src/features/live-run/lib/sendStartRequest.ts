@@ -40,9 +40,10 @@ export function sendStartRequest(watchLink: WatchLink, payload: StartPayload): S
     clearTimeout(expiryTimer);
   }
 
-  function receiveStatus({ liveRun, missingPermission }: StatusPayload): void {
-    const isAnswered = liveRun ? hasRequestedTarget(liveRun, payload) : Boolean(missingPermission);
-    if (hasBeenSent && isAnswered) cancel();
+  function receiveStatus({ liveRun, phase, missingPermission }: StatusPayload): void {
+    const isApplied = liveRun !== undefined && hasRequestedTarget(liveRun, payload);
+    const isRefused = phase === 'idle' && missingPermission !== undefined;
+    if (hasBeenSent && (isApplied || isRefused)) cancel();
   }
 
   // A failed launch or send ends in the caller's timeout, unless the watch app is already open.

@@ -9,7 +9,7 @@ const START_TIMEOUT_MS = 10_000;
 const STATUS_LIFETIME_MS = 10_000;
 
 export interface LiveRunState {
-  /** Is `running` while there is a `liveRun`, whichever device started it. */
+  /** Is `running` while the watch reports a run, whichever device started it. */
   startStatus: 'idle' | 'starting' | 'running' | 'timedOut';
   liveRun: LiveRun | null;
   missingPermission: NonNullable<StatusPayload['missingPermission']> | null;
@@ -52,15 +52,16 @@ export function createLiveRunStore({ watchLink, createId }: Dependencies): LiveR
     },
 
     receiveStatus(status, sentAt) {
-      const { liveRun, phase, missingPermission = null } = status;
+      const { liveRun = null, phase, missingPermission = null } = status;
       const ageMs = Math.max(0, Date.now() - Date.parse(sentAt));
       if (ageMs >= STATUS_LIFETIME_MS) return;
-      // The application context reports a run in progress without its `liveRun`.
-      if (!liveRun && (phase === 'running' || phase === 'paused')) return;
+      const isRunInProgress = phase === 'running' || phase === 'paused';
+      // The application context omits `liveRun`, so it must not replace the one that is shown.
+      if (isRunInProgress && !liveRun && get().liveRun) return;
 
       startRequest?.receiveStatus(status);
       set({ missingPermission });
-      if (liveRun && phase !== 'ended') {
+      if (isRunInProgress) {
         set({ startStatus: 'running', liveRun });
         restartTimer(STATUS_LIFETIME_MS - ageMs, () => set({ startStatus: 'idle', liveRun: null }));
       } else if (get().startStatus === 'running') {
