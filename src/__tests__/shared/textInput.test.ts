@@ -24,6 +24,10 @@ describe('normalizeName', () => {
     expect(normalizeName('  Easy \n run ', 'Default')).toBe('Easy run');
   });
 
+  it('removes half of a surrogate pair', () => {
+    expect(normalizeName('Hills 🏃\udfc3 \ud83c', 'Default')).toBe('Hills 🏃');
+  });
+
   it('keeps markup as text', () => {
     expect(normalizeName('<b>"5k"</b> & =1', 'Default')).toBe('<b>"5k"</b> & =1');
   });

@@ -81,6 +81,7 @@ describe('editSettings', () => {
     [{ age: 9 }, '>=10'],
     [{ activeWindow: { metric: 'hr', mode: 'range', low: 150, high: 151 } }, 'tooNarrow'],
     [{ savedWindows: [{ ...easy, name: '' }] }, 'name'],
+    [{ savedWindows: [{ ...easy, name: '\ud83c' }] }, 'lone surrogate'],
     [{ intervalPlans: [{ ...SAMPLE_PLAN, blocks: [] }] }, 'blocks'],
   ])('throws for %j', (changes, reason) => {
     expect(() => editSettings(base, changes)).toThrow(reason);

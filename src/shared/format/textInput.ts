@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@/shared/model';
+import { MAX_NAME_LENGTH, removeLoneSurrogates } from '@/shared/model';
 
 /**
  * Matches one character as a reader counts it: a flag, or a code point with its combining marks,
@@ -10,7 +10,8 @@ const CHARACTER_PATTERN =
 
 /** Returns a typed name on one line and within MAX_NAME_LENGTH, or `defaultName` if it is blank. */
 export function normalizeName(text: string, defaultName: string): string {
-  const characters = text.replace(/\s+/g, ' ').trim().match(CHARACTER_PATTERN);
+  const line = removeLoneSurrogates(text).replace(/\s+/g, ' ').trim();
+  const characters = line.match(CHARACTER_PATTERN);
   return characters ? characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd() : defaultName;
 }
 

@@ -7,8 +7,19 @@ export const timestampSchema = z.iso.datetime();
 export const countSchema = z.int().nonnegative();
 export const quantitySchema = z.number().nonnegative();
 
+/** The watch's JSON decoder rejects a whole message that has half of a surrogate pair. */
+export function removeLoneSurrogates(text: string): string {
+  return Array.from(text)
+    .filter((codePoint) => !/^[\uD800-\uDFFF]$/.test(codePoint))
+    .join('');
+}
+
 /** The limit is in UTF-16 code units, of which one of MAX_NAME_LENGTH characters can take many. */
-export const nameSchema = z.string().min(1).max(1000);
+export const nameSchema = z
+  .string()
+  .min(1)
+  .max(1000)
+  .refine((name) => removeLoneSurrogates(name) === name, 'Expected no lone surrogate');
 
 export const unitsSchema = z.enum(['km', 'mi']);
 export type Units = z.infer<typeof unitsSchema>;
