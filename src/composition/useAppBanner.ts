@@ -25,23 +25,32 @@ const UNREADABLE_RECORD_BANNER: BannerProps = {
   message: 'Nothing was deleted. Everything else works as usual.',
 };
 
+const INVALID_MESSAGE_BANNER: BannerProps = {
+  variant: 'warning',
+  icon: 'alert-outline',
+  title: 'Couldn’t read data from your watch',
+  message: 'Your watch keeps it and will send it again. If this continues, update Holdpace.',
+};
+
 /** Returns the most urgent banner. A failed write stays until a retry succeeds. */
 export function useAppBanner(): BannerProps | null {
   const { hasFailedWrite, hasNewerRecord, hasUnreadableRecord, retryWrites } = useStorageStatus(
     (status) => status
   );
   const isUpdateRequired = useWatchSync((state) => state.isUpdateRequired);
-  const [dismissedBanner, setDismissedBanner] = useState<BannerProps | null>(null);
-
-  function makeDismissible(banner: BannerProps): BannerProps | null {
-    if (banner === dismissedBanner) return null;
-    return { ...banner, action: { label: 'OK', onPress: () => setDismissedBanner(banner) } };
-  }
+  const hasInvalidMessage = useWatchSync((state) => state.hasInvalidMessage);
+  const [dismissedBanners, setDismissedBanners] = useState<BannerProps[]>([]);
 
   if (hasFailedWrite) {
     return { ...WRITE_FAILED_BANNER, action: { label: 'Retry', onPress: retryWrites } };
   }
-  if (isUpdateRequired || hasNewerRecord) return makeDismissible(UPDATE_REQUIRED_BANNER);
-  if (hasUnreadableRecord) return makeDismissible(UNREADABLE_RECORD_BANNER);
-  return null;
+
+  const warnings: BannerProps[] = [];
+  if (isUpdateRequired || hasNewerRecord) warnings.push(UPDATE_REQUIRED_BANNER);
+  if (hasUnreadableRecord) warnings.push(UNREADABLE_RECORD_BANNER);
+  if (hasInvalidMessage) warnings.push(INVALID_MESSAGE_BANNER);
+  const banner = warnings.find((warning) => !dismissedBanners.includes(warning));
+  if (!banner) return null;
+  const onPress = (): void => setDismissedBanners([...dismissedBanners, banner]);
+  return { ...banner, action: { label: 'OK', onPress } };
 }

@@ -70,6 +70,25 @@ it('asks for an update after a message of a newer protocol', async () => {
   expect(screen.getByText('Update Holdpace on this iPhone')).toBeOnTheScreen();
 });
 
+describe('an invalid message', () => {
+  it('shows a banner', async () => {
+    const { watchLink } = await renderApp({ route });
+
+    await act(async () => watchLink.addToInbox('{'));
+
+    expect(screen.getByText('Couldn’t read data from your watch')).toBeOnTheScreen();
+  });
+
+  it('shows its banner after another one was dismissed', async () => {
+    const { watchLink } = await renderApp({ storage: createFakeStorage({ 'settings/0': '{' }) });
+    await pressButton('OK');
+
+    await act(async () => watchLink.addToInbox('{'));
+
+    expect(screen.getByText('Couldn’t read data from your watch')).toBeOnTheScreen();
+  });
+});
+
 it('recovers from an unexpected error on "Try again"', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const notifier = createFakeNotifier();

@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../dev/fakes';
-import { createRun, createWorkout } from '../../../dev/synthetic';
+import { createRun, createWorkout, getWorkoutId } from '../../../dev/synthetic';
 import { flushPromises, launchStores } from '../support/launchStores';
 
 const run = createRun({ runId: 'run-1', durationS: 60 });
@@ -72,18 +72,33 @@ describe('deleteRun', () => {
     expect(app.getRunIds()).toEqual([]);
   });
 
-  it('is completed by the next launch after a crash', async () => {
+  it('succeeds for a run whose workout was deleted in the Health app', async () => {
+    const app = await launchWithRunAndWorkout();
+    await app.services.healthStore.deleteWorkout(getWorkoutId('run-1'));
+
+    await app.getHistory().deleteRun('run-1');
+
+    expect(app.getRunIds()).toEqual([]);
+  });
+});
+
+describe('the launch after a crash during deleteRun', () => {
+  async function crashAndRelaunch() {
     const app = await launchWithRunAndWorkout();
     jest
       .spyOn(app.services.healthStore, 'deleteWorkout')
       .mockReturnValueOnce(new Promise(() => {}));
     void app.getHistory().deleteRun('run-1');
     await flushPromises();
+    return relaunchAndRefresh(app);
+  }
 
-    await relaunchAndRefresh(app);
+  it('deletes the workout', async () => {
+    expect((await crashAndRelaunch()).services.healthStore.getWorkouts()).toEqual([]);
+  });
 
-    expect(app.services.healthStore.getWorkouts()).toEqual([]);
-    expect(listRunKeys(app)).toEqual(['tombstone/run-1']);
+  it('leaves only a tombstone in storage', async () => {
+    expect(listRunKeys(await crashAndRelaunch())).toEqual(['tombstone/run-1']);
   });
 });
 

@@ -1,8 +1,11 @@
+import * as fc from 'fast-check';
+
 import { encodeMessage } from '@/shared/model';
 
 import { createFakeNotifier, createFakeServices } from '../../../dev/fakes';
 import { createRun, createRunSummary, createWorkout } from '../../../dev/synthetic';
-import { advanceTime, launchStores } from '../support/launchStores';
+import { generateInvalidJson, PROPERTY_OPTIONS } from '../support/corruptJson';
+import { advanceTime, flushPromises, launchStores } from '../support/launchStores';
 
 const run = createRun({ runId: 'run-1', durationS: 60 });
 
@@ -33,6 +36,17 @@ describe('receiving a run', () => {
     await app.receiveMessage('runSaved', run);
 
     expect(getAcknowledgedRunIds(app)).toEqual(['run-1']);
+  });
+
+  it('acknowledges by application context while the watch is unreachable', async () => {
+    const app = await launchStores(createFakeServices({ connection: 'unreachable' }));
+
+    await app.receiveMessage('runSaved', run);
+
+    expect(app.getSentMessages('status').at(-1)).toMatchObject({
+      transport: 'context',
+      payload: { acknowledgedRunIds: ['run-1'] },
+    });
   });
 
   it('lists a run once when the watch delivers it twice and the health store once', async () => {
@@ -99,7 +113,7 @@ describe('receiving a run', () => {
     expect(app.getRunIds()).toEqual(['run-1']);
   });
 
-  it('announces a run once when it arrives twice in the background', async () => {
+  it('posts one notification for a run that arrives twice in the background', async () => {
     const app = await launchWithNotifications({ isAppActive: false });
 
     await app.receiveMessage('runSaved', run);
@@ -108,7 +122,7 @@ describe('receiving a run', () => {
     expect(app.services.notifier.postedRunIds).toEqual(['run-1']);
   });
 
-  it('does not announce a run in the foreground', async () => {
+  it('posts no notification in the foreground', async () => {
     const app = await launchWithNotifications({ isAppActive: true });
 
     await app.receiveMessage('runSaved', run);
@@ -215,12 +229,38 @@ describe('the inbox', () => {
     expect(app.services.watchLink.getInbox()).toHaveLength(1);
   });
 
+  it('does not acknowledge a run of a newer protocol', async () => {
+    const app = await launchStores();
+
+    await app.receiveMessage('runSaved', run, { protocolVersion: 2 });
+    await app.receiveMessage('status', { pendingRunIds: ['run-1'] });
+
+    expect(getAcknowledgedRunIds(app)).toEqual([]);
+  });
+
   it('requires an update after a message of a newer protocol', async () => {
     const app = await launchStores();
 
     await app.receiveMessage('status', {}, { protocolVersion: 2 });
 
     expect(app.getSync().isUpdateRequired).toBe(true);
+  });
+
+  it('writes nothing for any malformed, truncated or newer message', async () => {
+    const app = await launchStores();
+    const storedEntries = new Map(app.services.storage.entries);
+    const message = JSON.parse(encodeMessage('runSaved', run));
+    const newerJson = fc.constant(JSON.stringify({ ...message, protocolVersion: 2 }));
+
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(generateInvalidJson(message), newerJson), async (json) => {
+        app.services.watchLink.addToInbox(json);
+        await flushPromises();
+
+        expect(app.services.storage.entries).toEqual(storedEntries);
+      }),
+      PROPERTY_OPTIONS
+    );
   });
 
   it('discards an invalid message', async () => {

@@ -149,6 +149,15 @@ describe('syncStatus', () => {
     expect(app.getSync().syncStatus).toBe('waiting');
   });
 
+  it('returns to synced after an old application context is delivered', async () => {
+    const app = await launchStores();
+    await advanceTime(60_000);
+
+    await app.receiveMessage('status', { acknowledgedRevisionId: 'old' }, { sentAt: NOW });
+
+    expect(app.getSync().syncStatus).toBe('synced');
+  });
+
   it('stays synced after a launch with the watch unreachable', async () => {
     const app = await launchStores();
     app.services.watchLink.setConnection('unreachable');

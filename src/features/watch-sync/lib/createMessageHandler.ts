@@ -8,12 +8,12 @@ import type { SyncDependencies } from './syncDependencies';
 interface Dependencies extends SyncDependencies {
   outbox: Outbox;
   onNewerProtocol(): void;
+  onInvalidMessage(): void;
 }
 
 /** The handler stores a message before it acknowledges it and removes it from the inbox. */
 export function createMessageHandler(dependencies: Dependencies): (entry: IncomingMessage) => void {
-  const { watchLink, storageStatus, settings, history, liveRun, outbox, onNewerProtocol } =
-    dependencies;
+  const { watchLink, storageStatus, settings, history, liveRun, outbox } = dependencies;
   const isLatestStatus = createStatusFilter();
 
   async function applyMessage({ type, payload, sentAt }: WatchMessage): Promise<void> {
@@ -43,8 +43,9 @@ export function createMessageHandler(dependencies: Dependencies): (entry: Incomi
         confirmMessage(inboxId);
       });
     } else if (result.status === 'newerVersion') {
-      onNewerProtocol();
+      dependencies.onNewerProtocol();
     } else {
+      dependencies.onInvalidMessage();
       // It is not acknowledged, so the watch keeps the content and sends it again.
       confirmMessage(inboxId);
     }

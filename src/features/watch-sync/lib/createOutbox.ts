@@ -50,7 +50,7 @@ export function createOutbox({ watchLink, settings, history }: SyncDependencies)
       for (const runId of acknowledgedRunIds) {
         if (!pendingRunIds.includes(runId)) acknowledgedRunIds.delete(runId);
       }
-      // Replying only with news keeps the two devices from answering each other without end.
+      // Replying only for a newly acknowledged `runId` prevents a loop of `status` messages.
       let hasNewRunId = false;
       for (const runId of pendingRunIds) {
         if (acknowledgedRunIds.has(runId)) continue;

@@ -15,6 +15,8 @@ export interface WatchSyncState {
   syncStatus: SyncStatus;
   /** The watch has sent a message of a newer protocol. */
   isUpdateRequired: boolean;
+  /** The watch has sent a message that is malformed or over the size limit. */
+  hasInvalidMessage: boolean;
   /** Call after the settings have loaded. */
   startSync(): Unsubscribe;
 }
@@ -41,6 +43,7 @@ export function createWatchSyncStore(dependencies: SyncDependencies): WatchSyncS
       ...dependencies,
       outbox,
       onNewerProtocol: () => set({ isUpdateRequired: true }),
+      onInvalidMessage: () => set({ hasInvalidMessage: true }),
     });
 
     function handleLinkChange(): void {
@@ -72,6 +75,6 @@ export function createWatchSyncStore(dependencies: SyncDependencies): WatchSyncS
       };
     }
 
-    return { ...readStatuses(), isUpdateRequired: false, startSync };
+    return { ...readStatuses(), isUpdateRequired: false, hasInvalidMessage: false, startSync };
   });
 }
