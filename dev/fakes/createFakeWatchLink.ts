@@ -18,6 +18,7 @@ export interface FakeWatchLink extends WatchLink {
   sentMessages: OutgoingMessage[];
   getInbox(): IncomingMessage[];
   setConnection(connection: Connection): void;
+  setWatchInstallId(installId: string): void;
   attachWatch(endpoint: WatchEndpoint): void;
   /** While the watch is unreachable, an `immediate` message is lost and any other waits. */
   sendFromWatch(message: OutgoingMessage): void;
@@ -34,6 +35,7 @@ export function createFakeWatchLink({
   const stateChanges = createEmitter();
   const pendingDeliveries: (() => void)[] = [];
   let watch: WatchEndpoint | undefined;
+  let watchInstallId = 'install-1';
   let receivedCount = 0;
 
   const isReachable = (): boolean => connection === 'reachable' || connection === 'slow';
@@ -58,6 +60,7 @@ export function createFakeWatchLink({
   return {
     isReachable,
     getPairingStatus,
+    getWatchInstallId: () => (getPairingStatus() === 'paired' ? watchInstallId : null),
     onStateChange: stateChanges.subscribe,
     async send(message) {
       if (
@@ -86,6 +89,10 @@ export function createFakeWatchLink({
       connection = newConnection;
       pendingDeliveries.splice(0).forEach(scheduleDelivery);
       watch?.setReachable?.(isReachable());
+      stateChanges.emit();
+    },
+    setWatchInstallId(installId) {
+      watchInstallId = installId;
       stateChanges.emit();
     },
     attachWatch(endpoint) {

@@ -182,6 +182,18 @@ describe('other interruptions', () => {
   });
 });
 
+describe('a reinstalled watch app', () => {
+  it('recovers its settings from the phone', async () => {
+    await updateSettings({ units: 'mi' });
+    await setConnection('unreachable');
+    await simulation.sendToWatch({ type: 'reset' });
+
+    await setConnection('reachable');
+
+    expect(getWatchState().sync.settings.units.value).toBe('mi');
+  });
+});
+
 describe('a reinstalled phone app', () => {
   it('recovers its settings and lists from the watch', async () => {
     const activeWindow = { metric: 'pace', mode: 'max', low: 540 / 1.609344 };

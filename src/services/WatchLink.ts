@@ -30,7 +30,9 @@ export interface WatchLink {
   isReachable(): boolean;
   /** Returns `unknown` until the session is activated. */
   getPairingStatus(): PairingStatus;
-  /** Calls `handler` when the reachability or the pairing status changes. */
+  /** Changes with the watch, and when its app is reinstalled. Null unless the status is `paired`. */
+  getWatchInstallId(): string | null;
+  /** Calls `handler` when the reachability, the pairing status or the install id changes. */
   onStateChange(handler: () => void): Unsubscribe;
   /** Asks the system to open the watch app for a run. Can resolve although nothing launched. */
   launchWatchApp(options: { isIndoor: boolean }): Promise<void>;

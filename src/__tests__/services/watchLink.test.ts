@@ -17,6 +17,7 @@ function createLink(state = {}) {
       isReachable: true,
       ...state,
     }),
+    getWatchInstallId: () => 'install-1',
     sendMessage: jest.fn(),
     transferUserInfo: jest.fn(),
     updateApplicationContext: jest.fn(),
@@ -25,7 +26,8 @@ function createLink(state = {}) {
     readInboxEntry: jest.fn(async (inboxId) => inbox.get(inboxId)),
     deleteInboxEntry: async (inboxId) => inbox.delete(inboxId),
   };
-  const link = createWatchLink(linkModule, {});
+  const healthModule = { launchWatchApp: jest.fn() };
+  const link = createWatchLink(linkModule, healthModule);
 
   function receiveMessage(json) {
     inbox.set(`id-${json}`, json);
@@ -38,7 +40,7 @@ function createLink(state = {}) {
     return { messages, unsubscribe };
   }
 
-  return { link, linkModule, receiveMessage, collectMessages };
+  return { link, linkModule, healthModule, emitter, receiveMessage, collectMessages };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -53,8 +55,34 @@ describe('session state', () => {
     expect(createLink(state).link.getPairingStatus()).toBe(expected);
   });
 
+  it("has the native module's install id", () => {
+    expect(createLink().link.getWatchInstallId()).toBe('install-1');
+  });
+
   it('is unreachable before activation', () => {
     expect(createLink({ isActivated: false }).link.isReachable()).toBe(false);
+  });
+});
+
+describe('onStateChange', () => {
+  it("calls the handler on the native module's event", () => {
+    const { link, emitter } = createLink();
+    const handler = jest.fn();
+    link.onStateChange(handler);
+
+    emitter.emit('onStateChange');
+
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('launchWatchApp', () => {
+  it('passes isIndoor to HealthKit', async () => {
+    const { link, healthModule } = createLink();
+
+    await link.launchWatchApp({ isIndoor: true });
+
+    expect(healthModule.launchWatchApp).toHaveBeenCalledWith(true);
   });
 });
 

@@ -72,6 +72,12 @@ describe('schema version 1', () => {
     });
   });
 
+  it("opens the watch's acknowledgement", async () => {
+    const app = await launchWithRecords({}, { connection: 'unreachable' });
+
+    expect(app.getSync().syncStatus).toBe('synced');
+  });
+
   it('opens the preferences', async () => {
     const app = await launchWithRecords();
 

@@ -117,12 +117,68 @@ describe('sending settings', () => {
     expect(app.getSentMessages('settings')).toMatchObject([{ transport: 'queued' }]);
   });
 
-  it('resends settings to a reinstalled watch', async () => {
+  it('sends its status when an edit comes between the activation and its event', async () => {
+    const app = await launchStores(createFakeServices({ connection: 'unknown' }));
+    jest.spyOn(app.services.watchLink, 'getPairingStatus').mockReturnValue('paired');
+    await app.updateSettings({ units: 'mi' });
+
+    app.services.watchLink.setConnection('unreachable');
+
+    expect(app.getSentMessages('status')).toMatchObject([{ transport: 'context' }]);
+  });
+
+  it('resends settings to a watch that no longer acknowledges them', async () => {
     const app = await launchStores();
 
     await app.receiveMessage('status', { phase: 'idle' });
 
     expect(app.getSentMessages('settings')).toHaveLength(2);
+  });
+});
+
+describe('a new watch, or a reinstalled watch app, that has not been opened', () => {
+  async function replaceWatch() {
+    const app = await launchStores(createFakeServices({ settings: { units: 'mi' } }));
+    app.services.watchLink.setConnection('unreachable');
+    app.services.watchLink.setWatchInstallId('install-2');
+    await flushPromises();
+    return app;
+  }
+
+  async function replaceWatchWhileClosed() {
+    const { services, stop } = await launchStores();
+    stop();
+    services.watchLink.setConnection('unreachable');
+    services.watchLink.setWatchInstallId('install-2');
+    return services;
+  }
+
+  it('is not shown as synced', async () => {
+    expect((await replaceWatch()).getSync().syncStatus).toBe('waiting');
+  });
+
+  it('has the settings queued for it', async () => {
+    expect((await replaceWatch()).getSentMessages('settings').at(-1)).toMatchObject({
+      transport: 'queued',
+      payload: { settings: { units: { value: 'mi' } } },
+    });
+  });
+
+  it('is detected at the next launch', async () => {
+    const app = await launchStores(await replaceWatchWhileClosed());
+
+    expect(app.getSync().syncStatus).toBe('waiting');
+  });
+
+  it('is detected although the first read of the settings fails', async () => {
+    const services = await replaceWatchWhileClosed();
+    services.storage.setReadFailure(true);
+    const app = await launchStores(services);
+    services.storage.setReadFailure(false);
+
+    await app.getStorageStatus().retryWrites();
+
+    expect(app.getSync().syncStatus).toBe('waiting');
   });
 });
 

@@ -44,6 +44,7 @@ export function createWatchLink(
   return {
     getPairingStatus,
     isReachable,
+    getWatchInstallId: () => linkModule.getWatchInstallId(),
     send: sendMessage,
     onMessage: (handler) => subscribeToInbox(linkModule, handler),
     confirmMessage: (inboxId) => linkModule.deleteInboxEntry(inboxId),

@@ -29,6 +29,8 @@ const replicaSchema = z.object({
   revisionId: idSchema,
   /** Whether the watch has acknowledged `revisionId`. */
   isAcknowledged: z.boolean(),
+  /** The installation of the watch app for which `revisionId` was created. */
+  watchInstallId: z.string().optional(),
   /** The watch's revision that was last merged. */
   watchRevisionId: idSchema.optional(),
   settings: syncedSettingsSchema,
@@ -48,6 +50,8 @@ interface SettingsState {
   /** Resolves once the result is stored. */
   mergeWatchSettings(payload: SettingsPayload): Promise<void>;
   setAcknowledgedRevisionId(revisionId: string | undefined): void;
+  /** A different id starts a revision, because that installation lacks the settings. */
+  setWatchInstallId(watchInstallId: string): void;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;
@@ -96,8 +100,11 @@ export function createSettingsStore(dependencies: Dependencies): SettingsStore {
     onLoad(stored) {
       storedReplica = stored;
       const settings = reapplyEdits(stored.settings, replica.settings);
-      const revision = areSettingsEqual(settings, stored.settings) ? {} : createRevision();
-      updateReplica({ ...stored, ...revision, settings });
+      const watchInstallId = replica.watchInstallId ?? stored.watchInstallId;
+      const isUnchanged =
+        watchInstallId === stored.watchInstallId && areSettingsEqual(settings, stored.settings);
+      const revision = isUnchanged ? {} : createRevision();
+      updateReplica({ ...stored, ...revision, watchInstallId, settings });
     },
     onSave(stored) {
       storedReplica = stored;
@@ -139,6 +146,12 @@ export function createSettingsStore(dependencies: Dependencies): SettingsStore {
       const isAcknowledged = revisionId === replica.revisionId;
       if (isAcknowledged === replica.isAcknowledged) return;
       updateReplica({ isAcknowledged });
+      saveReplica();
+    },
+
+    setWatchInstallId(watchInstallId) {
+      if (watchInstallId === replica.watchInstallId) return;
+      updateReplica({ ...createRevision(), watchInstallId });
       saveReplica();
     },
   }));

@@ -13,6 +13,7 @@ export interface SyncDependencies {
       watchRevisionId?: string;
       mergeWatchSettings(payload: SettingsPayload): Promise<void>;
       setAcknowledgedRevisionId(revisionId: string | undefined): void;
+      setWatchInstallId(watchInstallId: string): void;
     };
     subscribe(listener: () => void): () => void;
   };

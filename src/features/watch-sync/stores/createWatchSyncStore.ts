@@ -46,19 +46,26 @@ export function createWatchSyncStore(dependencies: SyncDependencies): WatchSyncS
       onInvalidMessage: () => set({ hasInvalidMessage: true }),
     });
 
+    function applyLinkState(): void {
+      const watchInstallId = watchLink.getWatchInstallId();
+      if (watchInstallId) settings.getState().setWatchInstallId(watchInstallId);
+      set(readStatuses());
+    }
+
     function handleLinkChange(): void {
       const hasPairingChanged = get().pairingStatus !== watchLink.getPairingStatus();
-      set(readStatuses());
+      applyLinkState();
       if (hasPairingChanged || watchLink.isReachable()) outbox.sendState();
     }
 
     function handleSettingsChange(): void {
-      set(readStatuses());
+      // `handleLinkChange` compares `pairingStatus`, so only a link event updates it.
+      set({ syncStatus: readStatuses().syncStatus });
       outbox.sendNewSettings();
     }
 
     function startSync(): Unsubscribe {
-      set(readStatuses());
+      applyLinkState();
       outbox.sendState();
       const subscriptions = [
         settings.subscribe(handleSettingsChange),
