@@ -4,7 +4,7 @@ import type { AppStores } from '@/composition/createAppStores';
 import type { SettingsChanges } from '@/features/settings/lib/editSettings';
 
 import type { SimulatorInput } from '../dev/simulator-bridge/protocol';
-import { areEqualAsJson } from './checks/createEditLog';
+import { areEqualAsJson } from './checks/areEqualAsJson';
 import type { Simulation } from './createSimulation';
 import type { ListEdit, Step } from './steps';
 

@@ -4,7 +4,7 @@ import type { AppStores } from '@/composition/createAppStores';
 import type { RunSummary, Samples } from '@/shared/model';
 
 import type { Simulation } from '../createSimulation';
-import { areEqualAsJson } from './createEditLog';
+import { areEqualAsJson } from './areEqualAsJson';
 import type { LoggedRun } from './createRunLog';
 
 /** A sample precedes the fix of its last instant, so it lacks up to one second of movement. */

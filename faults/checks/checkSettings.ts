@@ -5,7 +5,7 @@ import { getSettingsValues } from '@/features/settings/lib/syncedSettings';
 import { computeZoneBounds, type Settings } from '@/shared/model';
 
 import type { Simulation } from '../createSimulation';
-import { areEqualAsJson } from './createEditLog';
+import { areEqualAsJson } from './areEqualAsJson';
 
 export function checkSettings({ getWatchState, editLog }: Simulation, stores: AppStores): void {
   const { sync } = getWatchState();

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { SyncedSettings, Timestamped } from '@/shared/model';
+
+import { areEqualAsJson } from './areEqualAsJson';
 
 interface Edit {
   device: 'phone' | 'watch';
@@ -16,6 +16,7 @@ interface Edit {
 
 interface LoggedEdit extends Edit {
   index: number;
+  isAfterClockChange: boolean;
   isShownAsSynced: boolean;
 }
 
@@ -41,24 +42,18 @@ function listEntries(settings: SyncedSettings): Map<string, Timestamped<unknown>
   return entries;
 }
 
-/** Ignores prototypes and undefined fields, which the wire format does not keep. */
-export function areEqualAsJson(first: unknown, second: unknown): boolean {
-  const [firstCopy, secondCopy] = JSON.parse(JSON.stringify([first, second]));
-  return isDeepStrictEqual(firstCopy, secondCopy);
-}
-
 export function createEditLog(): EditLog {
   const edits: LoggedEdit[] = [];
   let hasClockChanged = false;
 
-  /** Only edits made on two devices, unaware of each other, are ordered by the wall clocks. */
+  /** Only concurrent edits on two devices are ordered by the wall clocks. */
   function canSupersede(winner: LoggedEdit, updatedAt: string, other: LoggedEdit): boolean {
     if (winner.index >= other.index) return true;
     // Only a window's value is unique, and so identifies the edit that was replaced.
     const isReplaced =
       winner.path === 'activeWindow' && areEqualAsJson(winner.value, other.replacedValue);
     const isConcurrent = winner.device !== other.device && !isReplaced;
-    return isConcurrent && hasClockChanged && Date.parse(updatedAt) >= other.clockMs;
+    return isConcurrent && other.isAfterClockChange && Date.parse(updatedAt) >= other.clockMs;
   }
 
   function findLostPaths(settings: SyncedSettings, requiredEdits: LoggedEdit[]): string[] {
@@ -78,7 +73,12 @@ export function createEditLog(): EditLog {
 
   return {
     addEdit(edit) {
-      edits.push({ ...edit, index: edits.length, isShownAsSynced: false });
+      edits.push({
+        ...edit,
+        index: edits.length,
+        isAfterClockChange: hasClockChanged,
+        isShownAsSynced: false,
+      });
     },
     recordClockChange() {
       hasClockChanged = true;

@@ -88,8 +88,12 @@ function checkEmbedding(phone: PBXNativeTarget, watch: PBXNativeTarget): void {
   );
 }
 
+function readPlist(filePath: string): PlistValues {
+  return plist.parse(readFileSync(filePath, 'utf8'));
+}
+
 function checkPlist(filePath: string, expectedValues: PlistValues): void {
-  const values: PlistValues = plist.parse(readFileSync(filePath, 'utf8'));
+  const values = readPlist(filePath);
   for (const [key, expected] of Object.entries(expectedValues)) {
     const message = `${key} in ${filePath} is ${values[key]}; expected ${expected}`;
     if (expected instanceof RegExp) assert.match(String(values[key]), expected, message);
@@ -99,7 +103,7 @@ function checkPlist(filePath: string, expectedValues: PlistValues): void {
 
 /** An app built with Xcode 27 crashes at launch unless it uses the scene life cycle. */
 function checkSceneManifest(filePath: string): void {
-  const values: PlistValues = plist.parse(readFileSync(filePath, 'utf8'));
+  const values = readPlist(filePath);
   assert(values.UIApplicationSceneManifest, `Expected UIApplicationSceneManifest in ${filePath}`);
 }
 

@@ -6,7 +6,7 @@ import type { AppStores } from './createAppStores';
 const HISTORY_PRELOAD_DELAY_MS = 500;
 const WRITE_RETRY_INTERVAL_MS = 30_000;
 
-export interface RunningApp {
+interface RunningApp {
   /** Resolves when the first screen can be shown. Never rejects, and reads no run. */
   ready: Promise<void>;
   stop(): void;

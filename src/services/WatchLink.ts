@@ -6,7 +6,7 @@ export type PairingStatus = 'unknown' | 'unpaired' | 'appNotInstalled' | 'paired
  * - `context`: `updateApplicationContext`, which keeps only the latest message.
  * - `file`: `transferFile`, for a message over the 65 KB limit of the first two.
  */
-export type Transport = 'immediate' | 'queued' | 'context' | 'file';
+type Transport = 'immediate' | 'queued' | 'context' | 'file';
 
 export interface OutgoingMessage {
   json: string;

@@ -15,8 +15,8 @@ const windowFieldsSchema = z.object({
 export type TargetWindow = z.infer<typeof windowFieldsSchema>;
 export type Metric = TargetWindow['metric'];
 export type WindowMode = TargetWindow['mode'];
-export type BoundName = 'low' | 'high';
-export type WindowError = 'wrongBounds' | 'outOfRange' | 'tooNarrow';
+type BoundName = 'low' | 'high';
+type WindowError = 'wrongBounds' | 'outOfRange' | 'tooNarrow';
 
 export const METRIC_LIMITS: Record<Metric, { min: number; max: number; minWidth: number }> = {
   hr: { min: 40, max: 220, minWidth: 3 },

@@ -16,7 +16,7 @@ export type ReadResult<Value> = ParseResult<Value> | { status: 'absent' };
  * read, writes to its key go to a replacement, under that key plus `REPLACEMENT_SUFFIX`.
  */
 export interface RecordStorage {
-  /** Parses a record that is stored elsewhere, and reports it like a local one. */
+  /** Parses a record from outside the storage, such as a workout's, and reports a failure. */
   parseRecord<Value>(json: string, schema: z.ZodType<Value>): ParseResult<Value>;
   /** Rejects if the storage fails. Writes to `key` then reject until a read succeeds. */
   readRecord<Value>(key: string, schema: z.ZodType<Value>): Promise<ReadResult<Value>>;
@@ -84,7 +84,7 @@ export function createRecordStorage(
 
     protectedKeys.add(key);
     const replacement = await readRecord(key + REPLACEMENT_SUFFIX, schema);
-    // An invalid record needs no attention once it is replaced. A newer one still needs an update.
+    // An invalid record is reported only until it has a replacement. A newer one always is.
     if (replacement.status === 'absent' || result.status === 'newerVersion') reportResult(result);
     return replacement.status === 'absent' ? result : replacement;
   }

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { runRecordingSchema, type Run, type RunRecording, type RunSummary } from '@/shared/model';
 import { coalesceCalls, type ReadResult, type RecordStorage } from '@/shared/storage';
 
@@ -12,7 +14,7 @@ import {
 } from './runRecords';
 
 /** The first page fills the 12-week chart and one screen of rows. */
-const FIRST_PAGE_PERIOD_MS = (12 * 7 + 1) * 24 * 3600 * 1000;
+const FIRST_PAGE_PERIOD_MS = (12 * 7 + 1) * millisecondsInDay;
 const FIRST_PAGE_MIN_SIZE = 20;
 const PAGE_SIZE = 100;
 

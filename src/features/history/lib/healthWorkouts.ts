@@ -1,14 +1,14 @@
+import { addDays } from 'date-fns/addDays';
+
 import type { HealthStore, Workout } from '@/services';
 import type { RecordStorage } from '@/shared/storage';
 
 import type { RunRepository } from './createRunRepository';
 import { summaryRecordSchema, type SummaryRecord } from './runRecords';
 
-const DAY_MS = 24 * 3600 * 1000;
-
 /** The range extends into the future, because the watch's clock can be ahead of the phone's. */
 export function listAllWorkouts(healthStore: HealthStore): Promise<Workout[]> {
-  return healthStore.listWorkouts(new Date(0), new Date(Date.now() + 365 * DAY_MS));
+  return healthStore.listWorkouts(new Date(0), addDays(Date.now(), 365));
 }
 
 /**
@@ -19,8 +19,8 @@ export async function findWorkoutIds(
   healthStore: HealthStore,
   { summary, workoutId }: SummaryRecord
 ): Promise<Set<string>> {
-  const from = new Date(Date.parse(summary.start) - DAY_MS);
-  const to = new Date(Date.parse(summary.end) + DAY_MS);
+  const from = addDays(summary.start, -1);
+  const to = addDays(summary.end, 1);
   const workouts = await healthStore.listWorkouts(from, to).catch(async (error: unknown) => {
     if ((await healthStore.getPermissionStatus()) === 'granted') throw error;
     return [];

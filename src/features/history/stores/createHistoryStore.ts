@@ -27,7 +27,7 @@ export interface HistoryState {
   loadRecording(runId: string): Promise<RecordingResult>;
   /** Idempotent. Resolves once the run is stored, or is known to be deleted. */
   receiveRun(run: Run): Promise<void>;
-  /** Returns false if the storage cannot tell. */
+  /** Returns false if a storage read fails. */
   isRunStoredOrDeleted(runId: string): Promise<boolean>;
 }
 
