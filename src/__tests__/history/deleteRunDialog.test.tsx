@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRunSummary } from '../../../dev/synthetic';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 function renderTwoRuns() {
   const cachedSummaries = [
@@ -13,11 +14,6 @@ function renderTwoRuns() {
 
 function getRow(distance) {
   return screen.getByRole('button', { name: new RegExp(distance) });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByLabelText(name));
-  await advanceTime(1000);
 }
 
 async function deleteByLongPress(distance) {

@@ -10,6 +10,7 @@ import {
   createWorkout,
 } from '../../../dev/synthetic';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const EMPTY_MESSAGE = 'No runs yet. Start one from your watch.';
 const ACCESS_MESSAGE = 'Allow health access to see runs';
@@ -17,11 +18,6 @@ const FRIDAY_START = new Date(2027, 0, 8, 7, 2).toISOString();
 
 function renderHistory(options) {
   return renderApp({ route: '/history', settings: {}, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function enterForeground() {

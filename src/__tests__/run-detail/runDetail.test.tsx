@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeHealthStore, createFakeServices } from '../../../dev/fakes';
 import { createRun, createRunSummary, createWorkout } from '../../../dev/synthetic';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 import { createSamples } from './createSamples';
 
 const HR_WINDOW = { metric: 'hr', mode: 'range', low: 140, high: 155 };
@@ -25,11 +26,6 @@ function renderDetail(options) {
 
 function renderRun(summary, recording) {
   return renderDetail({ runs: [createLiteralRun(summary, recording)] });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 describe('the summary', () => {
