@@ -186,7 +186,7 @@ describe('a reinstalled watch app', () => {
   it('recovers its settings from the phone', async () => {
     await updateSettings({ units: 'mi' });
     await setConnection('unreachable');
-    await simulation.sendToWatch({ type: 'reset' });
+    await simulation.sendToWatch({ type: 'reset', origin: new Date() });
 
     await setConnection('reachable');
 
