@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRunSummary } from '../../../dev/synthetic';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
 function renderTwoRuns() {
