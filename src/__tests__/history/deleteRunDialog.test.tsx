@@ -41,6 +41,14 @@ it.each(['longPress', 'accessibilityAction'])('asks for confirmation on %s', asy
   expect(screen.getByText(/^Your 8.42 km run on .* This can’t be undone\.$/)).toBeOnTheScreen();
 });
 
+it('names a run with no distance by its duration', async () => {
+  await renderApp({ route: '/history', cachedSummaries: [createRunSummary({ distanceM: 0 })] });
+
+  fireEvent(screen.getByRole('button', { name: /46:12/ }), 'longPress');
+
+  expect(screen.getByText(/^Your 46 min run on /)).toBeOnTheScreen();
+});
+
 it('keeps the run on Cancel', async () => {
   await renderTwoRuns();
   fireEvent(getRow('8.42 km'), 'longPress');

@@ -51,6 +51,12 @@ describe('rows and weeks', () => {
     expect(screen.getByText('5.23 mi')).toBeOnTheScreen();
   });
 
+  it('shows a dash for a run with no distance', async () => {
+    await renderHistory({ workouts: [createWorkout({ distanceM: 0 })] });
+
+    expect(screen.getByRole('button', { name: /46:12/ })).toHaveTextContent(/bpm–46:12$/);
+  });
+
   it('shows a dash for a run with no moving time', async () => {
     await renderHistory({ workouts: [createWorkout({ secondsMoving: 0, secondsInWindow: 0 })] });
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '@/features/settings';
-import { formatDistance } from '@/shared/format';
+import { formatDistance, formatHoursAndMinutes } from '@/shared/format';
 import type { RunSummary } from '@/shared/model';
 import { Dialog, FieldError } from '@/shared/ui';
 
@@ -19,7 +19,11 @@ export function DeleteRunDialog({ run, onDeleted, onDismiss }: DeleteRunDialogPr
   const units = useSettings((settings) => settings.units);
   const { formatDay } = useDateFormatter();
   const [status, setStatus] = useState<'confirming' | 'deleting' | 'failed'>('confirming');
-  const description = `Your ${formatDistance(run.distanceM, units)} run on ${formatDay(run.start)}`;
+  const runLength =
+    run.distanceM === 0
+      ? formatHoursAndMinutes(run.durationS)
+      : formatDistance(run.distanceM, units);
+  const description = `Your ${runLength} run on ${formatDay(run.start)}`;
 
   function confirmDeletion(): void {
     setStatus('deleting');

@@ -3,7 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { formatDistance, formatDuration, formatPercentInWindow } from '@/shared/format';
+import {
+  formatDistance,
+  formatDuration,
+  formatPercentInWindow,
+  MISSING_VALUE,
+} from '@/shared/format';
 import type { RunSummary, Units } from '@/shared/model';
 import { AppText, Divider } from '@/shared/ui';
 import { RADIUS, SPACING } from '@/theme';
@@ -25,7 +30,7 @@ interface RunRowProps {
 
 export const RunRow = memo(function RunRow(props: RunRowProps): ReactElement {
   const { run, dateLabel, units, isFirst, isLast, onSwipeStart, onDeleteRequest } = props;
-  const distance = formatDistance(run.distanceM, units);
+  const distance = run.distanceM === 0 ? MISSING_VALUE : formatDistance(run.distanceM, units);
   const duration = formatDuration(run.durationS);
   const target = formatRunTarget(run, units);
   const percentInWindow = `${formatPercentInWindow(run)} in window`;
