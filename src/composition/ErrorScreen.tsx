@@ -7,6 +7,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Screen>
       <EmptyState
+        isWarning
         icon="alert-circle-outline"
         title="Something went wrong"
         message="Your saved runs and settings are safe, and a run on your watch keeps going."

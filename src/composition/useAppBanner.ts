@@ -14,14 +14,14 @@ const WRITE_FAILED_BANNER: BannerProps = {
 const UPDATE_REQUIRED_BANNER: BannerProps = {
   variant: 'warning',
   icon: 'update',
-  title: 'Update Holdpace on this iPhone',
+  title: 'Update the iPhone app',
   message: 'Some data is from a newer version. It’s kept until you update.',
 };
 
 const UNREADABLE_RECORD_BANNER: BannerProps = {
   variant: 'warning',
   icon: 'alert-outline',
-  title: 'Some saved data couldn’t be read',
+  title: 'Couldn’t read some data',
   message: 'Nothing was deleted. Everything else works as usual.',
 };
 

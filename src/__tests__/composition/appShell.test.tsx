@@ -50,7 +50,7 @@ describe('an unreadable record', () => {
   it('shows a banner', async () => {
     await renderApp({ storage: createFakeStorage({ 'settings/0': '{' }) });
 
-    expect(screen.getByText('Some saved data couldn’t be read')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t read some data')).toBeOnTheScreen();
   });
 
   it('has a banner that can be dismissed', async () => {
@@ -58,7 +58,7 @@ describe('an unreadable record', () => {
 
     await pressButton('OK');
 
-    expect(screen.queryByText('Some saved data couldn’t be read')).toBeNull();
+    expect(screen.queryByText('Couldn’t read some data')).toBeNull();
   });
 });
 
@@ -67,7 +67,7 @@ it('asks for an update after a message of a newer protocol', async () => {
 
   await act(async () => watchLink.addToInbox('{"protocolVersion":2}'));
 
-  expect(screen.getByText('Update Holdpace on this iPhone')).toBeOnTheScreen();
+  expect(screen.getByText('Update the iPhone app')).toBeOnTheScreen();
 });
 
 describe('an invalid message', () => {

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
 
-import { ColorField } from '@/shared/ui';
+import { VerticalGradient } from '@/shared/ui';
 
 it('sizes its rectangle independently of the layout, since iOS caches the path', () => {
-  render(<ColorField gradient="inRange" />);
+  render(<VerticalGradient colors={COLOR_FIELD_GRADIENTS.inRange} />);
 
   expect(screen.UNSAFE_getByType(Rect).props).toMatchObject({ width: 1, height: 1 });
 });

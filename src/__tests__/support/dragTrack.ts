@@ -26,7 +26,7 @@ export async function holdTrack({ fromX, toX }) {
   await moveTouch(toX);
 }
 
-export async function releaseTrack() {
+async function releaseTrack() {
   act(() => getByGestureTestId('drag-track').handlers.onEnd({}, true));
   await advanceTime();
 }

@@ -12,15 +12,23 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonAction;
+  isWarning?: boolean;
 }
 
 /** Fills the free space of a screen that has no content, or that failed to load it. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  isWarning = false,
+}: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const backgroundColor = isWarning ? colors.warningBackground : colors.inRangeBackground;
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.inRangeBackground }]}>
-        <Icon name={icon} color="inRangeText" size={36} />
+      <View style={[styles.iconCircle, { backgroundColor }]}>
+        <Icon name={icon} color={isWarning ? 'warningText' : 'inRangeText'} size={36} />
       </View>
       <AppText role="heading" variant="heading" align="center">
         {title}

@@ -4,6 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors } from '@/theme';
 
+import { VerticalGradient } from './VerticalGradient';
+
+/** Content fades out above the footer. Equal bottom padding keeps its end clear of the fade. */
+const FADE_HEIGHT = SPACING.lg;
+
 interface ScreenProps {
   /** A TabHeader or a BackHeader. */
   header?: ReactNode;
@@ -42,7 +47,14 @@ export function Screen({
       ) : (
         children
       )}
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {footer && (
+        <>
+          <View style={styles.fade}>
+            <VerticalGradient colors={[colors.background, colors.background]} topOpacity={0} />
+          </View>
+          <View style={[styles.footer, bottomPadding]}>{footer}</View>
+        </>
+      )}
     </View>
   );
 }
@@ -53,7 +65,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingBottom: FADE_HEIGHT,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  fade: { height: FADE_HEIGHT, marginTop: -FADE_HEIGHT, pointerEvents: 'none' },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxs },
 });

@@ -23,7 +23,7 @@ function EmptyHistory(): ReactElement {
   const isCacheLoaded = useHistory((state) => state.isCacheLoaded);
   const isReading = useHistory((state) => state.readStatus === 'reading');
 
-  if (isCacheLoaded && notice) return <EmptyState {...notice} />;
+  if (isCacheLoaded && notice) return <EmptyState isWarning {...notice} />;
   if (!isCacheLoaded || isReading) return <HistorySkeleton />;
   return (
     <EmptyState

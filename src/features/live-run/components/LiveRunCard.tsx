@@ -11,8 +11,8 @@ import {
   MISSING_VALUE,
 } from '@/shared/format';
 import type { LiveRun, Units } from '@/shared/model';
-import { AppText, Card, ColorField } from '@/shared/ui';
-import { SPACING } from '@/theme';
+import { AppText, Card, VerticalGradient } from '@/shared/ui';
+import { COLOR_FIELD_GRADIENTS, SPACING } from '@/theme';
 
 import { useLiveRun } from '../hooks/useLiveRun';
 
@@ -33,7 +33,9 @@ export function LiveRunCard(): ReactElement | null {
   const metric = liveRun.window?.metric ?? 'hr';
   return (
     <Card accessible testID="live-run" style={styles.card}>
-      <ColorField gradient={!cueState || cueState === 'paused' ? 'neutral' : cueState} />
+      <VerticalGradient
+        colors={COLOR_FIELD_GRADIENTS[!cueState || cueState === 'paused' ? 'neutral' : cueState]}
+      />
       <View style={styles.status}>
         <AppText variant="title" color="textOnColor" style={styles.statusLabel}>
           {statusLabel}

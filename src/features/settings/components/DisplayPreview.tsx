@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import type { Settings } from '@/shared/model';
-import { ColorField } from '@/shared/ui';
-import { DARK_COLORS, FONT_FAMILIES, WATCH_SCREEN_COLOR } from '@/theme';
+import { VerticalGradient } from '@/shared/ui';
+import { COLOR_FIELD_GRADIENTS, DARK_COLORS, FONT_FAMILIES, WATCH_SCREEN_COLOR } from '@/theme';
 
 export const PREVIEW_RADIUS = 20;
 const WIDTH = 72;
@@ -73,7 +73,7 @@ function Tuner(): ReactElement {
 export function DisplayPreview({ display }: { display: Settings['displayDefault'] }): ReactElement {
   return (
     <View aria-hidden style={styles.screen}>
-      {display === 'color' && <ColorField gradient="inRange" />}
+      {display === 'color' && <VerticalGradient colors={COLOR_FIELD_GRADIENTS.inRange} />}
       <View>
         <Svg
           width={WIDTH}
