@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 import { KILOMETERS_PER_UNIT } from '@/shared/format';
 import {
   getBoundNames,
@@ -75,7 +77,7 @@ export function createWindowAtMarkers(
   const { min, max } = METRIC_LIMITS[metric];
   // The fastest whole second per mile is a fraction of a second outside the limits.
   const values = [markers.left, markers.right].map((position) =>
-    Math.min(max, Math.max(min, getValueAtPosition(position, scale)))
+    clamp(getValueAtPosition(position, scale), min, max)
   );
   const bounds = { low: Math.min(...values), high: Math.max(...values) };
   const window: TargetWindow = { metric, mode };
