@@ -1,7 +1,7 @@
 import type { Units } from '@/shared/model';
 
 import { formatMinutesAndSeconds } from './duration';
-import { KILOMETERS_PER_UNIT, MISSING_VALUE } from './units';
+import { KILOMETERS_PER_UNIT, METERS_PER_UNIT, MISSING_VALUE } from './units';
 
 /** Over a shorter distance, position error dominates an average pace. */
 const MIN_AVERAGE_PACE_DISTANCE_M = 10;
@@ -22,7 +22,7 @@ export function formatAveragePace(
 /** Formats kilometers or miles, without the unit. A half rounds up, which `toFixed` alone omits. */
 export function formatDistanceValue(distanceM: number, units: Units, decimalCount = 2): string {
   const scale = 10 ** decimalCount;
-  const scaledDistance = Math.round((distanceM * scale) / (1000 * KILOMETERS_PER_UNIT[units]));
+  const scaledDistance = Math.round((distanceM * scale) / METERS_PER_UNIT[units]);
   return (scaledDistance / scale).toFixed(decimalCount);
 }
 

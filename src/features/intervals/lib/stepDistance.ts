@@ -1,4 +1,4 @@
-import { KILOMETERS_PER_UNIT, normalizeDigits } from '@/shared/format';
+import { METERS_PER_UNIT, normalizeDigits } from '@/shared/format';
 import type { Units } from '@/shared/model';
 
 type DistanceUnit = 'm' | Units;
@@ -7,7 +7,6 @@ type DistanceUnit = 'm' | Units;
 const MIN_IMPLIED_METERS = 50;
 /** Up to here, track distances such as 1200 m read better in meters. */
 const MAX_TRACK_DISTANCE_M = 1600;
-const METERS_PER_MILE = KILOMETERS_PER_UNIT.mi * 1000;
 
 const UNIT_PATTERNS: { unit: DistanceUnit; pattern: RegExp }[] = [
   { unit: 'km', pattern: /(k|kms?|kilomet(er|re)s?)\.?$/ },
@@ -28,7 +27,7 @@ function roundToThousandths(amount: number): number {
 }
 
 function convertToMeters(amount: number, unit: DistanceUnit): number {
-  if (unit === 'mi') return roundToThousandths(amount) * METERS_PER_MILE;
+  if (unit === 'mi') return roundToThousandths(amount) * METERS_PER_UNIT.mi;
   return Math.round(unit === 'km' ? amount * 1000 : amount);
 }
 
@@ -49,7 +48,8 @@ export function parseStepDistance(text: string, units: Units): number | null {
 
 /** Formats a distance in the system that it was typed in: "400 m", "5 km", "0.25 mi". */
 export function formatStepDistance(distanceM: number): string {
-  if (!Number.isInteger(distanceM)) return `${roundToThousandths(distanceM / METERS_PER_MILE)} mi`;
+  if (!Number.isInteger(distanceM))
+    return `${roundToThousandths(distanceM / METERS_PER_UNIT.mi)} mi`;
   const isTrackDistance = distanceM <= MAX_TRACK_DISTANCE_M && distanceM !== 1000;
   return isTrackDistance ? `${distanceM} m` : `${distanceM / 1000} km`;
 }

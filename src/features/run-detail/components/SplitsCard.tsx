@@ -6,7 +6,7 @@ import {
   formatAveragePace,
   formatDistanceValue,
   formatPercentInWindow,
-  KILOMETERS_PER_UNIT,
+  METERS_PER_UNIT,
 } from '@/shared/format';
 import type { Samples, Units } from '@/shared/model';
 import { AppText } from '@/shared/ui';
@@ -41,7 +41,7 @@ function PaceCell({ pace, barPercent }: { pace: string; barPercent: number }): R
 }
 
 export function SplitsCard({ samples, units }: { samples: Samples; units: Units }): ReactElement {
-  const splitDistanceM = 1000 * KILOMETERS_PER_UNIT[units];
+  const splitDistanceM = METERS_PER_UNIT[units];
   const splits = useMemo(() => computeSplits(samples, splitDistanceM), [samples, splitDistanceM]);
   const { min, max } = findDomain(splits.map(getSpeedMPerS));
   const getBarPercent = createScale({ min: min * BASELINE_SPEED_FRACTION, max }, 0, 100);
