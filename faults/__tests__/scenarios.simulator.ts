@@ -1,22 +1,15 @@
 import { encodeMessage } from '@/shared/model';
 
-import { startSimulator } from '../../dev/simulator-bridge/simulatorProcess';
 import { SAMPLE_PLAN, SAMPLE_SAVED_WINDOWS, SAMPLE_WINDOWS } from '../../dev/synthetic';
-import { createSimulation } from '../createSimulation';
+import { registerSimulationHooks } from './registerSimulationHooks';
 
 const START_OPTIONS = { window: SAMPLE_WINDOWS.steady, environment: 'outdoor' };
 
-let simulator;
 let simulation;
 
-beforeAll(() => {
-  simulator = startSimulator();
+registerSimulationHooks((fixture) => {
+  simulation = fixture.simulation;
 });
-afterAll(() => simulator.stop());
-beforeEach(async () => {
-  simulation = await createSimulation(simulator, 1);
-});
-afterEach(() => simulation.stop());
 
 const getPhoneState = (storeName) => simulation.phone.getStores()[storeName].getState();
 const getWatchState = () => simulation.getWatchState();

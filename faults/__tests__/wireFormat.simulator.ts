@@ -3,23 +3,18 @@ import * as fc from 'fast-check';
 import { normalizeName } from '@/shared/format';
 import { decodeMessage } from '@/shared/model';
 
-import { startSimulator } from '../../dev/simulator-bridge/simulatorProcess';
 import { SAMPLE_PLAN } from '../../dev/synthetic';
-import { createSimulation } from '../createSimulation';
+import { registerSimulationHooks } from './registerSimulationHooks';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 30, endOnFailure: true };
 
 let simulator;
 let simulation;
 
-beforeAll(() => {
-  simulator = startSimulator();
+registerSimulationHooks((fixture) => {
+  simulator = fixture.simulator;
+  simulation = fixture.simulation;
 });
-afterAll(() => simulator.stop());
-beforeEach(async () => {
-  simulation = await createSimulation(simulator, 1);
-});
-afterEach(() => simulation.stop());
 
 const getPhoneState = (storeName) => simulation.phone.getStores()[storeName].getState();
 
